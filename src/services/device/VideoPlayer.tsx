@@ -1,0 +1,27 @@
+import {useMemo} from 'react';
+import Video from 'react-native-video';
+import type {VideoPlayerProps} from './types';
+
+const VideoPlayer = ({
+  url,
+  paused,
+  onReady,
+  onError,
+  style,
+}: VideoPlayerProps) => {
+  const source = useMemo(() => ({uri: url}), [url]);
+
+  return (
+    <Video
+      source={source}
+      paused={paused}
+      controls
+      resizeMode="contain"
+      onLoad={() => onReady()}
+      onError={() => onError()}
+      style={style}
+    />
+  );
+};
+
+export default VideoPlayer;
