@@ -1,0 +1,15 @@
+import type {Network} from '../../../src/services/device/types';
+
+export const network: Network = {
+  subscribe(onChange) {
+    const report = () => onChange(navigator.onLine);
+    window.addEventListener('online', report);
+    window.addEventListener('offline', report);
+    report();
+
+    return () => {
+      window.removeEventListener('online', report);
+      window.removeEventListener('offline', report);
+    };
+  },
+};

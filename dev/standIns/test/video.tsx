@@ -1,0 +1,40 @@
+import {useEffect} from 'react';
+import type {ComponentType} from 'react';
+import {View} from 'react-native';
+import type {VideoPlayerProps} from '../../../src/services/device/types';
+
+export interface TestVideo {
+  /** Labelled "Video player", with its URL as its accessibility value. */
+  Player: ComponentType<VideoPlayerProps>;
+  load(): void;
+  fail(): void;
+  isPlaying(): boolean;
+}
+
+export function createTestVideo(): TestVideo {
+  const mounted = new Set<VideoPlayerProps>();
+
+  const Player = (props: VideoPlayerProps) => {
+    useEffect(() => {
+      mounted.add(props);
+      return () => {
+        mounted.delete(props);
+      };
+    }, [props]);
+
+    return (
+      <View
+        accessibilityLabel="Video player"
+        accessibilityValue={{text: props.url}}
+        style={props.style}
+      />
+    );
+  };
+
+  return {
+    Player,
+    load: () => mounted.forEach(player => player.onReady()),
+    fail: () => mounted.forEach(player => player.onError()),
+    isPlaying: () => [...mounted].some(player => !player.paused),
+  };
+}
