@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#5CC6F5</color>
+</resources>
