@@ -1,0 +1,50 @@
+const {availableParallelism} = require('node:os');
+
+const support = '<rootDir>/__tests__/support/jest';
+
+// These publish ES modules, Flow or JSX, and leave compiling to the app.
+const uncompiledPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+module.exports = {
+  // Each worker has its own emulators, which need a core too.
+  maxWorkers: Math.min(3, Math.max(1, Math.floor(availableParallelism() / 2))),
+  globalSetup: `${support}/globalSetup.ts`,
+  globalTeardown: `${support}/globalTeardown.ts`,
+  testTimeout: 90_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/__tests__/{acceptance,screens}/**/*.test.{ts,tsx}',
+        '<rootDir>/src/**/*.test.tsx',
+      ],
+      resolver: `${support}/resolver.js`,
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!${uncompiledPackages.join('|')})`,
+      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: [
+        `${support}/nativeLibraries.js`,
+        `${support}/testingLibrary.js`,
+        `${support}/failOnConsole.js`,
+      ],
+    },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/{functions,rules}/**/*.test.ts',
+        '<rootDir>/{src,functions/src,dev}/**/*.test.ts',
+      ],
+    },
+  ],
+};
