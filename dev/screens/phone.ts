@@ -1,0 +1,99 @@
+import {writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import type {Locator, Page} from 'playwright-core';
+import {fromRoot} from '../paths';
+import {PASSWORD} from '../seed/logins';
+import {stillPicture} from './stillPicture';
+
+export const SCREENSHOTS = fromRoot('screenshots');
+
+const PRESSABLE_ROLES = [
+  'button',
+  'tab',
+  'radio',
+  'checkbox',
+  'switch',
+  'link',
+] as const;
+
+type Name = string | RegExp;
+
+function firstVisible(locator: Locator): Locator {
+  return locator.filter({visible: true}).first();
+}
+
+function isUncovered(control: Locator): Promise<boolean> {
+  return control.evaluate(element => {
+    element.scrollIntoView({block: 'nearest'});
+    const {x, y, width, height} = element.getBoundingClientRect();
+    return element.contains(
+      element.ownerDocument.elementFromPoint(x + width / 2, y + height / 2),
+    );
+  });
+}
+
+/** The preview, driven as a person would: by what is labelled and visible. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  async signIn(email: string): Promise<void> {
+    await this.fill('E-mail', email);
+    await this.fill('Password', PASSWORD);
+    await this.press('Sign in');
+  }
+
+  async press(name: Name): Promise<void> {
+    await firstVisible(this.controls(name)).click();
+  }
+
+  async fill(label: Name, text: string): Promise<void> {
+    const fields = this.page
+      .getByLabel(label, {exact: true})
+      .and(this.page.locator('input, textarea'));
+    await firstVisible(fields).fill(text);
+  }
+
+  async see(text: Name): Promise<void> {
+    await firstVisible(this.page.getByText(text)).waitFor();
+  }
+
+  async openSection(name: Name): Promise<void> {
+    await this.press('Open menu');
+    await stillPicture(this.page);
+    // The screen under the drawer may have a control of the same name.
+    const candidates = this.controls(name).filter({visible: true});
+    await candidates.first().waitFor();
+    for (const candidate of await candidates.all()) {
+      if (await isUncovered(candidate)) {
+        await candidate.click();
+        await stillPicture(this.page);
+        return;
+      }
+    }
+    throw new Error(`The menu has no entry "${name}".`);
+  }
+
+  async setOffline(offline: boolean): Promise<void> {
+    await this.page.context().setOffline(offline);
+  }
+
+  async shot(name: string): Promise<void> {
+    await firstVisible(this.page.getByLabel('Loading', {exact: true})).waitFor({
+      state: 'hidden',
+    });
+    // Light comes last, so the tour goes on as it began.
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({colorScheme});
+      await writeFile(
+        path.join(SCREENSHOTS, `${name}-${colorScheme}.png`),
+        await stillPicture(this.page),
+      );
+    }
+  }
+
+  private controls(name: Name): Locator {
+    return PRESSABLE_ROLES.map(role =>
+      this.page.getByRole(role, {name, exact: true}),
+    ).reduce((all, next) => all.or(next));
+  }
+}
