@@ -1,6 +1,7 @@
 import {startEmulators, type Emulators} from '../../../dev/emulators';
 
 declare global {
+  // eslint-disable-next-line no-var -- only `var` adds to globalThis
   var emulatorSuites: Emulators[];
 }
 
