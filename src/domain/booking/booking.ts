@@ -1,0 +1,80 @@
+import type {Instant, Period} from '../time';
+import type {Session} from './session';
+
+export type BookingState =
+  'booked' | 'waitlisted' | 'cancelled' | 'attended' | 'noShow';
+
+export type CancelReason = 'member' | 'staff' | 'sessionCancelled' | 'lapsed';
+
+/** What a booking repeats of its session, so that a list costs one read a row. */
+export type SessionSummary = Pick<
+  Session,
+  'clubId' | 'className' | 'color' | 'room' | 'startsAt' | 'endsAt'
+>;
+
+export interface Booking extends SessionSummary {
+  id: string;
+  sessionId: string;
+  userId: string;
+  /** Null once the account is deleted. */
+  memberName: string | null;
+  state: BookingState;
+  waitlistPos: number | null;
+  createdAt: Instant;
+  cancelledAt: Instant | null;
+  cancelReason: CancelReason | null;
+  late: boolean;
+}
+
+export interface Hold extends Period {
+  sessionId: string;
+  className: string;
+}
+
+/**
+ * One document a member, under their id: all that booking needs to know of
+ * them. It exists exactly as long as the account may book.
+ */
+export interface Allowance {
+  id: string;
+  memberName: string;
+  /** Spots and waitlist places. Those that have ended go at the next change. */
+  holds: Hold[];
+}
+
+/** A member has one booking a session, which makes Book safe to repeat. */
+export function bookingIdOf(sessionId: string, userId: string): string {
+  return `${sessionId}_${userId}`;
+}
+
+export function summaryOf(session: Session): SessionSummary {
+  const {clubId, className, color, room, startsAt, endsAt} = session;
+  return {clubId, className, color, room, startsAt, endsAt};
+}
+
+export function isActive(booking: Booking): boolean {
+  return booking.state !== 'cancelled';
+}
+
+export function hasSpot(booking: Booking): boolean {
+  return isActive(booking) && booking.state !== 'waitlisted';
+}
+
+export function holdOf(booking: Booking | undefined): Hold | null {
+  if (!booking || !isActive(booking)) {
+    return null;
+  }
+  const {sessionId, className, startsAt, endsAt} = booking;
+  return {sessionId, className, startsAt, endsAt};
+}
+
+/** The member's holds once `booking` is stored. */
+export function holdsAfter(
+  holds: Hold[],
+  booking: Booking,
+  now: Instant,
+): Hold[] {
+  const others = holds.filter(hold => hold.sessionId !== booking.sessionId);
+  const own = holdOf(booking);
+  return (own ? [...others, own] : others).filter(hold => hold.endsAt > now);
+}

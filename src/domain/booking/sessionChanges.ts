@@ -1,0 +1,110 @@
+/** What staff and the sweep do to a whole session. Each needs every booking. */
+import {Refusal} from '../refusal';
+import type {Instant} from '../time';
+import {isActive, summaryOf, type Booking} from './booking';
+import {
+  isLateCancellation,
+  NO_SHOW_AFTER_MS,
+  requireNotEnded,
+  requireScheduled,
+} from './policy';
+import {
+  cancelled,
+  promoteFromWaitlist,
+  waitlistOf,
+  withBookings,
+  withNotice,
+  type Roster,
+} from './roster';
+import type {Session} from './session';
+
+export type SessionEdit = Partial<
+  Pick<
+    Session,
+    | 'className'
+    | 'description'
+    | 'color'
+    | 'coachId'
+    | 'coachName'
+    | 'room'
+    | 'startsAt'
+    | 'endsAt'
+    | 'capacity'
+  >
+>;
+
+function mattersToMembers(before: Session, after: Session): boolean {
+  return (
+    before.startsAt !== after.startsAt ||
+    before.endsAt !== after.endsAt ||
+    before.room !== after.room ||
+    before.coachId !== after.coachId
+  );
+}
+
+export function editSession(
+  roster: Roster,
+  edit: SessionEdit,
+  now: Instant,
+): Roster {
+  requireScheduled(roster.session);
+  requireNotEnded(roster.session, now);
+  const session = {...roster.session, ...edit};
+  if (session.capacity < session.bookedCount) {
+    throw new Refusal(
+      'conflict',
+      `${session.bookedCount} people are booked, so the capacity cannot be lower.`,
+      'capacity',
+    );
+  }
+
+  const bookings = roster.bookings.map(booking => ({
+    ...booking,
+    ...summaryOf(session),
+  }));
+  const edited = {...roster, session, bookings};
+  const told = mattersToMembers(roster.session, session)
+    ? withNotice(edited, 'sessionChanged', bookings.filter(isActive))
+    : edited;
+  const leavesLateSpotOpen =
+    session.capacity <= roster.session.capacity &&
+    isLateCancellation(session.startsAt, now);
+  return now >= session.startsAt || leavesLateSpotOpen
+    ? told
+    : promoteFromWaitlist(told);
+}
+
+/** Safe to repeat. */
+export function cancelSession(roster: Roster, now: Instant): Roster {
+  if (roster.session.state === 'cancelled') {
+    return roster;
+  }
+  requireNotEnded(roster.session, now);
+  const affected = roster.bookings.filter(isActive);
+  const emptied = withBookings(
+    {
+      ...roster,
+      session: {...roster.session, state: 'cancelled', settled: true},
+    },
+    affected.map(booking => cancelled(booking, 'sessionCancelled', now)),
+  );
+  return withNotice(emptied, 'sessionCancelled', affected);
+}
+
+/** Marks who never checked in as a no-show, and lets the waitlist lapse. */
+export function settle(roster: Roster, now: Instant): Roster {
+  const {session, bookings} = roster;
+  if (session.settled || now < session.startsAt + NO_SHOW_AFTER_MS) {
+    return roster;
+  }
+  const noShows = bookings
+    .filter(booking => booking.state === 'booked')
+    .map((booking): Booking => ({...booking, state: 'noShow'}));
+  const lapsed = waitlistOf(bookings).map(booking =>
+    cancelled(booking, 'lapsed', session.startsAt),
+  );
+  return withBookings({...roster, session: {...session, settled: true}}, [
+    ...noShows,
+    ...lapsed,
+  ]);
+}

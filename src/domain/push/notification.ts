@@ -1,0 +1,28 @@
+import type {Instant} from '../time';
+
+/** What tapping a notification opens. */
+export type NotificationLink =
+  | {to: 'session'; id: string}
+  | {to: 'newsItem'; id: string}
+  | {to: 'messages' | 'referral' | 'assessments'};
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  link: NotificationLink | null;
+}
+
+export interface Notification extends PushMessage {
+  id: string;
+  userId: string;
+  createdAt: Instant;
+  read: boolean;
+}
+
+/** Its id is the member's id, an underscore and the token. */
+export interface DeviceToken {
+  id: string;
+  userId: string;
+  platform: 'ios' | 'android';
+  token: string;
+}

@@ -1,0 +1,38 @@
+/** Lower case, no accents, single spaces: the form in which text is compared. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** True when every word of the search is somewhere in the text. */
+export function matchesSearch(text: string, search: string): boolean {
+  const folded = fold(text);
+  return fold(search)
+    .split(' ')
+    .every(word => folded.includes(word));
+}
+
+/** Copying from contacts, chats and web pages brings these marks along. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(
+    /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g,
+    '',
+  );
+}
+
+/** A code as printed, however it was typed: no spaces, capitals, plain dashes. */
+export function tidyCode(typed: string): string {
+  return withoutInvisibles(typed)
+    .replace(/\s/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .toUpperCase();
+}
+
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
