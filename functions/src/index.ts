@@ -1,0 +1,34 @@
+import {initializeApp} from 'firebase-admin/app';
+import {onDocumentUpdated} from 'firebase-functions/firestore';
+import {onSchedule} from 'firebase-functions/scheduler';
+import type {User} from '../../src/domain/account/user';
+import {spreadProfile} from './account/spreadProfile';
+import {createContext} from './core/context';
+import {RUNTIME, toCallable} from './core/toCallable';
+import {handlers} from './handlers';
+import {sweep} from './sweep/sweep';
+
+const context = createContext(initializeApp());
+
+export const api = Object.fromEntries(
+  Object.entries(handlers).map(([name, handler]) => [
+    name,
+    toCallable(context, handler),
+  ]),
+);
+
+export const profileChanged = onDocumentUpdated(
+  {...RUNTIME, document: 'users/{userId}', retry: true},
+  ({data}) =>
+    data &&
+    spreadProfile(
+      context,
+      data.before.data() as User,
+      data.after.data() as User,
+    ),
+);
+
+export const sweepNoShows = onSchedule(
+  {...RUNTIME, schedule: 'every 5 minutes'},
+  () => sweep(context),
+);
