@@ -1,0 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  hashKey,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
+import {firstValue, type Live} from '../../services/firebase/live';
+import type {Loadable} from '../../utils/loadable';
+
+export function liveQueryOptions<Value>({key, watch, save}: Live<Value>) {
+  return queryOptions({
+    queryKey: key,
+    queryFn: ({signal}) => firstValue(watch, signal),
+    meta: {save},
+  });
+}
+
+/** The query holds the data and any error; a listener keeps it up to date. */
+export function useLiveWhile<Value>(
+  live: Live<Value>,
+  active: boolean,
+): Loadable<Value> {
+  const client = useQueryClient();
+  const {data, error, refetch} = useQuery({
+    ...liveQueryOptions(live),
+    enabled: active,
+  });
+  const listening = active && !error;
+  const keyHash = hashKey(live.key);
+
+  const listen = useEffectEvent(() =>
+    live.watch(
+      value => client.setQueryData(live.key, value),
+      // A listener ends at its first error. Fetching meets it too, and shows it.
+      () => refetch({cancelRefetch: false}),
+    ),
+  );
+  useEffect(() => (listening ? listen() : undefined), [listening, keyHash]);
+
+  return {data, error, refetch};
+}
+
+/** Live data for a screen. It listens only while the screen is in view. */
+export function useLive<Value>(live: Live<Value>): Loadable<Value> {
+  return useLiveWhile(live, useIsFocused());
+}

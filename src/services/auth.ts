@@ -1,0 +1,65 @@
+import {
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut as firebaseSignOut,
+  type User as AuthUser,
+} from 'firebase/auth';
+import type {Credentials} from '../domain/account/calls';
+import type {Role} from '../domain/account/user';
+import {Refusal} from '../domain/refusal';
+import {answered} from './firebase/answered';
+import type {Backend} from './firebase/backend';
+
+export function watchSignedInId(
+  {auth}: Backend,
+  onChange: (userId: string | null) => void,
+): () => void {
+  return onAuthStateChanged(auth, user => onChange(user?.uid ?? null));
+}
+
+export async function signIn(
+  {auth}: Backend,
+  {email, password}: Credentials,
+): Promise<void> {
+  await answered(signInWithEmailAndPassword(auth, email, password));
+}
+
+export function signOut({auth}: Backend): Promise<void> {
+  return firebaseSignOut(auth);
+}
+
+/** Succeeds for an unknown address too, so as not to tell who has an account. */
+export function requestPasswordReset(
+  {auth}: Backend,
+  email: string,
+): Promise<void> {
+  return answered(
+    sendPasswordResetEmail(auth, email).catch(failure => {
+      if (failure.code !== 'auth/user-not-found') {
+        throw failure;
+      }
+    }),
+  );
+}
+
+export async function signedInUser({auth}: Backend): Promise<AuthUser> {
+  await auth.authStateReady();
+  if (!auth.currentUser) {
+    throw new Refusal('signed-out', 'Sign in again to continue.');
+  }
+  return auth.currentUser;
+}
+
+/** Fetches a new ID token only when the present one names another role. */
+export async function tokenHasRole(
+  backend: Backend,
+  role: Role,
+): Promise<boolean> {
+  const user = await signedInUser(backend);
+  const claimedRole = async (refresh: boolean) =>
+    (await user.getIdTokenResult(refresh)).claims.role ?? 'member';
+  return (
+    (await claimedRole(false)) === role || (await claimedRole(true)) === role
+  );
+}

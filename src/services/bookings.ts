@@ -1,0 +1,69 @@
+import {
+  getCountFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import type {Booking} from '../domain/booking/booking';
+import type {Instant} from '../domain/time';
+import {answered} from './firebase/answered';
+import type {Backend} from './firebase/backend';
+import {collectionOf} from './firebase/documents';
+import {watchQuery, type Live} from './firebase/live';
+
+/** Well above what the booking limit lets anyone hold. */
+const MOST_UPCOMING = 20;
+
+function bookingsOf({db}: Backend, userId: string) {
+  return query(collectionOf(db, 'bookings'), where('userId', '==', userId));
+}
+
+export function liveUpcomingBookings(
+  backend: Backend,
+  userId: string,
+): Live<Booking[]> {
+  const upcoming = query(
+    bookingsOf(backend, userId),
+    where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
+    where('endsAt', '>', Date.now()),
+    orderBy('endsAt'),
+    limit(MOST_UPCOMING),
+  );
+  return {
+    key: ['bookings', 'upcoming'],
+    watch: watchQuery(upcoming),
+    save: 'always',
+  };
+}
+
+export function livePastBookings(
+  backend: Backend,
+  userId: string,
+  count: number,
+): Live<Booking[]> {
+  const past = query(
+    bookingsOf(backend, userId),
+    where('endsAt', '<=', Date.now()),
+    orderBy('endsAt', 'desc'),
+    limit(count),
+  );
+  return {
+    key: ['bookings', 'past', count],
+    watch: watchQuery(past),
+    save: 'always',
+  };
+}
+
+export async function countAttendedSince(
+  backend: Backend,
+  userId: string,
+  since: Instant,
+): Promise<number> {
+  const attended = query(
+    bookingsOf(backend, userId),
+    where('state', '==', 'attended'),
+    where('endsAt', '>', since),
+  );
+  return (await answered(getCountFromServer(attended))).data().count;
+}

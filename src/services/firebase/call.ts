@@ -1,0 +1,31 @@
+import {httpsCallable} from 'firebase/functions';
+import {
+  deployedName,
+  type CallInput,
+  type CallName,
+  type CallOutput,
+} from '../../domain/callables';
+import {SECOND} from '../../domain/time';
+import type {Backend} from './backend';
+import {toRefusal} from './toRefusal';
+
+/** Long enough for a cold start. A call that times out may still take effect. */
+const TIMEOUT_MS = 30 * SECOND;
+
+export function call<Name extends CallName>(
+  {functions}: Backend,
+  name: Name,
+  input: CallInput<Name>,
+): Promise<CallOutput<Name>> {
+  const send = httpsCallable<CallInput<Name>, CallOutput<Name>>(
+    functions,
+    deployedName(name),
+    {
+      timeout: TIMEOUT_MS,
+    },
+  );
+  return send(input).then(
+    result => result.data,
+    failure => Promise.reject(toRefusal(failure)),
+  );
+}

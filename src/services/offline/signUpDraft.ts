@@ -1,0 +1,33 @@
+/**
+ * What was typed at sign-up, less the password, kept until the profile exists.
+ * Without it the person is asked again, so a storage failure stops nothing.
+ */
+import type {NewProfile} from '../../domain/account/calls';
+import type {KeyValueStorage} from '../device/types';
+
+const keyOf = (email: string) => `sign-up/${email}`;
+
+export function writeSignUpDraft(
+  storage: KeyValueStorage,
+  email: string,
+  profile: NewProfile,
+): Promise<void> {
+  return storage.setItem(keyOf(email), JSON.stringify(profile)).catch(() => {});
+}
+
+export function readSignUpDraft(
+  storage: KeyValueStorage,
+  email: string,
+): Promise<NewProfile | null> {
+  return storage
+    .getItem(keyOf(email))
+    .then(json => (json ? JSON.parse(json) : null))
+    .catch(() => null);
+}
+
+export function removeSignUpDraft(
+  storage: KeyValueStorage,
+  email: string,
+): Promise<void> {
+  return storage.removeItem(keyOf(email)).catch(() => {});
+}

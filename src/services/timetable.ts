@@ -1,0 +1,42 @@
+import {orderBy, query, where} from 'firebase/firestore';
+import {BOOKING_WINDOW_MS} from '../domain/booking/policy';
+import type {Session} from '../domain/booking/session';
+import type {Club} from '../domain/clubs/club';
+import {DAY, wholeDay, type CalendarDate} from '../domain/time';
+import type {Backend} from './firebase/backend';
+import {collectionOf, docOf} from './firebase/documents';
+import {watchDoc, watchQuery, type Live} from './firebase/live';
+
+export const TIMETABLE_KEY = 'timetable';
+
+export function liveTimetable(
+  {db}: Backend,
+  club: Club,
+  date: CalendarDate,
+): Live<Session[]> {
+  const day = wholeDay(date, club.timeZone);
+  const sessions = query(
+    collectionOf(db, 'sessions'),
+    where('clubId', '==', club.id),
+    where('startsAt', '>=', day.startsAt),
+    where('startsAt', '<', day.endsAt),
+    orderBy('startsAt'),
+  );
+  return {
+    key: [TIMETABLE_KEY, club.id, day.startsAt],
+    watch: watchQuery(sessions),
+    save: {until: day.endsAt},
+  };
+}
+
+export function liveSession(
+  {db}: Backend,
+  sessionId: string,
+): Live<Session | null> {
+  return {
+    key: ['session', sessionId],
+    watch: watchDoc(docOf(db, 'sessions', sessionId)),
+    // A session that is booked now has ended by then.
+    save: {until: Date.now() + BOOKING_WINDOW_MS + DAY},
+  };
+}
