@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '../../utils/palette';
+import {radius, space} from '../../utils/spacing';
+import Icon from '../basics/Icon';
+import Text from '../basics/Text';
+
+interface OfflineBannerProps {
+  note: string;
+}
+
+const OfflineBanner = ({note}: OfflineBannerProps) => {
+  const palette = usePalette();
+  return (
+    <View
+      accessible
+      aria-live="polite"
+      style={[styles.banner, {backgroundColor: palette.card}]}>
+      <Icon name="cloud-off-outline" tone="warning" size={20} />
+      <Text variant="bodyStrong" tone="warning" maxFontSizeMultiplier={1.5}>
+        Offline
+      </Text>
+      <Text
+        variant="caption"
+        tone="warning"
+        maxFontSizeMultiplier={1.5}
+        style={styles.note}>
+        {note}
+      </Text>
+    </View>
+  );
+};
+
+export default OfflineBanner;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.md,
+    marginTop: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radius.pill,
+  },
+  note: {flex: 1},
+});

@@ -1,0 +1,76 @@
+import {FormikProvider, type FormikContextType} from 'formik';
+import type {ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import {useOnline} from '../../hooks/data/useOnline';
+import Button from '../basics/Button';
+import Text from '../basics/Text';
+import InlineError from '../feedback/InlineError';
+import type {FrameOptions} from './Frame';
+import ScrollFrame from './ScrollFrame';
+import {useLeaveGuard} from './useLeaveGuard';
+
+interface FormFrameProps<Values> extends Pick<
+  FrameOptions,
+  'title' | 'trailing'
+> {
+  /** From `useForm`. */
+  form: FormikContextType<Values>;
+  submitLabel: string;
+  destructive?: boolean;
+  worksOffline?: boolean;
+  children: ReactNode;
+}
+
+/** A screen that is one form, with its submit button in the footer. */
+const FormFrame = <Values,>({
+  form,
+  submitLabel,
+  destructive,
+  worksOffline,
+  children,
+  ...frame
+}: FormFrameProps<Values>) => {
+  const online = useOnline();
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  useLeaveGuard(form.dirty && !form.isSubmitting);
+
+  const submit = () => {
+    Keyboard.dismiss();
+    form.handleSubmit();
+  };
+
+  const footer = (
+    <>
+      <InlineError error={form.status} onRetry={submit} />
+      {hasFieldErrors && (
+        <Text role="alert" variant="caption" tone="error" centered>
+          Check the fields marked in red.
+        </Text>
+      )}
+      <Button
+        label={submitLabel}
+        look={destructive ? 'destructive' : 'filled'}
+        pending={form.isSubmitting}
+        disabled={!online && !worksOffline}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <ScrollFrame
+        {...frame}
+        footer={footer}
+        offlineNote={
+          worksOffline
+            ? 'Your changes will sync later.'
+            : 'Reconnect to finish this.'
+        }>
+        {children}
+      </ScrollFrame>
+    </FormikProvider>
+  );
+};
+
+export default FormFrame;
