@@ -1,0 +1,68 @@
+import {useState, type ReactNode} from 'react';
+import {InlineError, ListFrame, Row, SearchBox, Tag} from '../../components';
+import {useUser} from '../../core/account';
+import {todaysHours} from '../../domain/clubs/openingHours';
+import {matchesSearch} from '../../domain/text';
+import {useProfileAndClubs} from '../../hooks/account/useProfileAndClubs';
+import {useUpdateProfile} from '../../hooks/account/useUpdateProfile';
+import {useActiveClubs} from '../../hooks/clubs/useClubs';
+import {useOnline} from '../../hooks/data/useOnline';
+import {useNow} from '../../hooks/useNow';
+import {joinFacts} from '../../utils/joinFacts';
+
+interface HomeClubListProps {
+  trailing?: ReactNode;
+  onPicked?(): void;
+}
+
+const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
+  const {homeClubId} = useUser();
+  const {error, refetch} = useProfileAndClubs();
+  const update = useUpdateProfile();
+  const online = useOnline();
+  const now = useNow();
+  const [search, setSearch] = useState('');
+  const found = useActiveClubs().filter(({name, city, postcode}) =>
+    matchesSearch(`${name} ${city} ${postcode}`, search),
+  );
+
+  return (
+    <ListFrame
+      title="Pick your club"
+      trailing={trailing}
+      offlineNote="Reconnect to pick a club."
+      above={
+        <>
+          <SearchBox
+            label="Name, city or postcode"
+            value={search}
+            onChange={setSearch}
+          />
+          <InlineError error={update.error} />
+        </>
+      }
+      heading="Where do you train most?"
+      source={{data: found, error, refetch}}
+      empty={{
+        icon: 'map-search-outline',
+        title: 'No club matches',
+        hint: 'Try another name, city or postcode.',
+      }}
+      renderItem={club => (
+        <Row
+          title={club.name}
+          caption={joinFacts(club.city, todaysHours(club, now))}
+          status={
+            club.id === homeClubId && <Tag label="Home club" tone="success" />
+          }
+          disabled={!online || update.isPending}
+          onPress={() =>
+            update.mutate({homeClubId: club.id}, {onSuccess: onPicked})
+          }
+        />
+      )}
+    />
+  );
+};
+
+export default HomeClubList;

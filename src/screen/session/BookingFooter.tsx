@@ -1,0 +1,55 @@
+import {Button, InlineError, SideBySide, Text} from '../../components';
+import type {Booking} from '../../domain/booking/booking';
+import type {Session} from '../../domain/booking/session';
+import {useBookingActions} from '../../hooks/booking/useBookingActions';
+import {useClub} from '../../hooks/clubs/useClubs';
+import {useOnline} from '../../hooks/data/useOnline';
+import {useNow} from '../../hooks/useNow';
+import {offerFor} from './offer';
+
+interface BookingFooterProps {
+  session: Session;
+  booking: Booking | null;
+}
+
+const BookingFooter = ({session, booking}: BookingFooterProps) => {
+  const {timeZone} = useClub(session.clubId);
+  const {book, cancel, isBooking, isCancelling, error} = useBookingActions();
+  const disabled = !useOnline() || isBooking || isCancelling;
+  const offer = offerFor(session, booking, timeZone, useNow());
+
+  return (
+    <>
+      <InlineError error={error} />
+      {offer.note && (
+        <Text
+          variant={offer.book || offer.cancel ? 'caption' : 'bodyStrong'}
+          tone="muted"
+          centered>
+          {offer.note}
+        </Text>
+      )}
+      <SideBySide>
+        {offer.cancel && booking && (
+          <Button
+            label={offer.cancel}
+            look="destructive"
+            pending={isCancelling}
+            disabled={disabled}
+            onPress={() => cancel(booking)}
+          />
+        )}
+        {offer.book && (
+          <Button
+            label={offer.book}
+            pending={isBooking}
+            disabled={disabled}
+            onPress={() => book(session.id)}
+          />
+        )}
+      </SideBySide>
+    </>
+  );
+};
+
+export default BookingFooter;
