@@ -44,3 +44,9 @@ body {
     box-shadow: 0 0 0 8px #06090d;
   }
 }
+
+/* The app marks the focused field itself. */
+input,
+textarea {
+  outline: none;
+}

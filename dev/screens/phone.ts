@@ -81,6 +81,8 @@ export class Phone {
     await firstVisible(this.page.getByLabel('Loading', {exact: true})).waitFor({
       state: 'hidden',
     });
+    // A phone has no pointer to leave a hover mark.
+    await this.page.mouse.move(0, 0);
     // Light comes last, so the tour goes on as it began.
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({colorScheme});
