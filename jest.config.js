@@ -19,6 +19,7 @@ module.exports = {
   projects: [
     {
       displayName: 'app',
+      globals: {TEST_PROJECT_ID: 'demo-spotwell'},
       preset: '@react-native/jest-preset',
       testMatch: [
         '<rootDir>/__tests__/{acceptance,screens}/**/*.test.{ts,tsx}',
@@ -40,6 +41,8 @@ module.exports = {
     },
     {
       displayName: 'node',
+      // In a project of their own, these tests set off no triggers.
+      globals: {TEST_PROJECT_ID: 'demo-spotwell-handlers'},
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/__tests__/{functions,rules}/**/*.test.ts',

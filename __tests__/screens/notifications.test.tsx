@@ -1,0 +1,76 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createInboxSender} from '../../functions/src/push/inboxSender';
+import {control, openSection, press, see} from '../support/actions';
+import {launchApp} from '../support/app';
+import {givenMember} from '../support/people';
+import {allStored, now, server} from '../support/server';
+import {givenSession} from '../support/sessions';
+
+let member;
+const notify = (title, options) =>
+  createInboxSender(server.db, now).send(
+    [member.id],
+    title,
+    'Details',
+    options,
+  );
+
+beforeEach(async () => {
+  member = await givenMember();
+});
+
+test('a notification that arrives while the app runs is shown', async () => {
+  await notify('Earlier');
+  await launchApp(member);
+  await control('Notifications, 1 new');
+
+  await notify('A spot just opened');
+
+  expect(await see('A spot just opened')).toBeOnTheScreen();
+});
+
+test('one from before the launch only counts on the badge', async () => {
+  await notify('Earlier');
+
+  await launchApp(member);
+
+  await control('Notifications, 1 new');
+  expect(screen.queryByText('Earlier')).toBeNull();
+});
+
+test('tapping a notification opens its session', async () => {
+  const session = await givenSession();
+  await notify("You're in", {link: {to: 'session', id: session.id}});
+  await launchApp(member);
+  await openSection('Notifications');
+
+  await press("You're in");
+
+  expect(await see('About this class')).toBeVisible();
+});
+
+test('Mark all read marks them all', async () => {
+  await notify('One');
+  await notify('Two');
+  await launchApp(member);
+  await openSection('Notifications');
+
+  await press('Mark all read');
+
+  await waitFor(async () =>
+    expect(await allStored('notifications')).toMatchObject([
+      {read: true},
+      {read: true},
+    ]),
+  );
+});
+
+test('the phone registers a device token for its member', async () => {
+  await launchApp(member);
+
+  await waitFor(async () =>
+    expect(await allStored('deviceTokens')).toMatchObject([
+      {userId: member.id, platform: 'ios'},
+    ]),
+  );
+});
