@@ -32,7 +32,10 @@ module.exports = {
       transformIgnorePatterns: [
         `node_modules/(?!${uncompiledPackages.join('|')})`,
       ],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        `${support}/freshConnections.js`,
+      ],
       setupFilesAfterEnv: [
         `${support}/nativeLibraries.js`,
         `${support}/testingLibrary.js`,
@@ -44,6 +47,7 @@ module.exports = {
       // In a project of their own, these tests set off no triggers.
       globals: {TEST_PROJECT_ID: 'demo-spotwell-handlers'},
       testEnvironment: 'node',
+      setupFiles: [`${support}/freshConnections.js`],
       testMatch: [
         '<rootDir>/__tests__/{functions,rules}/**/*.test.ts',
         '<rootDir>/{src,functions/src,dev}/**/*.test.ts',
