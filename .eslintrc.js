@@ -85,6 +85,10 @@ module.exports = {
       'error',
       {basePath: __dirname, zones: folderBorders},
     ],
+    'import/order': [
+      'error',
+      {alphabetize: {order: 'asc', caseInsensitive: true}},
+    ],
     'no-void': ['error', {allowAsStatement: true}],
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },

@@ -121,5 +121,45 @@ service cloud.firestore {
     match /bookings/{id} {
       allow read: if isMe(resource.data.userId) || worksAt(resource.data.clubId);
     }
+
+    match /machines/{id} {
+      allow read: if signedIn();
+    }
+
+    match /newsItems/{id} {
+      allow read: if signedIn();
+    }
+
+    match /partners/{id} {
+      allow read: if signedIn();
+    }
+
+    match /deals/{id} {
+      allow read: if signedIn();
+    }
+
+    match /contactMessages/{id} {
+      allow read: if isMe(resource.data.userId) || worksAt(resource.data.clubId);
+    }
+
+    match /referrals/{id} {
+      allow read: if isMe(resource.data.referrerId) || worksAt(resource.data.clubId);
+    }
+
+    // Any club's desk can take a discount.
+    match /discounts/{id} {
+      allow read: if isMe(resource.data.userId) || hasRole(['staff', 'coach', 'admin']);
+    }
+
+    match /assessmentSlots/{id} {
+      allow read: if (signedIn() && resource.data.state == 'open')
+        || isMe(resource.data.memberId)
+        || hasRoleAt(['coach'], resource.data.clubId);
+    }
+
+    // Health data: not for receptionists, and not for admins.
+    match /assessmentResults/{id} {
+      allow read: if isMe(resource.data.memberId) || hasRoleAt(['coach'], resource.data.clubId);
+    }
   }
 }

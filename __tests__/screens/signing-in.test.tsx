@@ -1,10 +1,10 @@
+import {screen, waitFor} from '@testing-library/react-native';
 import {PASSWORD} from '../../dev/seed/logins';
 import {fill, openSection, press, see} from '../support/actions';
 import {launchApp} from '../support/app';
 import {emulatorPorts} from '../support/jest/emulatorPorts';
 import {givenMember} from '../support/people';
 import {givenSilentServer} from '../support/silentServer';
-import {screen, waitFor} from '@testing-library/react-native';
 
 async function signIn(email, password) {
   await fill('E-mail', email);

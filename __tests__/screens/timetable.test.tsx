@@ -1,3 +1,4 @@
+import {formatInstant} from '../../src/domain/time';
 import {
   choose,
   control,
@@ -11,7 +12,6 @@ import {launchApp} from '../support/app';
 import {givenClub} from '../support/clubs';
 import {givenMember} from '../support/people';
 import {givenSession, inDays} from '../support/sessions';
-import {formatInstant} from '../../src/domain/time';
 
 afterEach(() => {
   Date.prototype.getTimezoneOffset.mockRestore?.();

@@ -1,5 +1,5 @@
-import {AppRegistry} from 'react-native';
 import {browserLocalPersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
 import App from '../../App';
 import {name as appName} from '../../app.json';
 import {createBackend} from '../../src/services/firebase/backend';

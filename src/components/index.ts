@@ -61,3 +61,6 @@ export {default as ListFrame} from './frames/ListFrame';
 export {default as PendingFrame} from './frames/PendingFrame';
 export {default as ScrollFrame} from './frames/ScrollFrame';
 export {useLeaveGuard} from './frames/useLeaveGuard';
+
+export {default as PeopleFinder} from './people/PeopleFinder';
+export {default as QrScanner} from './scanner/QrScanner';

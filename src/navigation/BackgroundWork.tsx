@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useSaveHomeMachines} from '../hooks/machines/useSaveHomeMachines';
 import {usePush} from '../hooks/notifications/usePush';
 
 interface BackgroundWorkProps {
@@ -8,6 +9,7 @@ interface BackgroundWorkProps {
 /** What goes on for a signed-in member, whichever screen is in view. */
 const BackgroundWork = ({children}: BackgroundWorkProps) => {
   usePush();
+  useSaveHomeMachines();
   return children;
 };
 

@@ -12,6 +12,8 @@ import {useOnline} from '../../hooks/data/useOnline';
 import {useUnreadCount} from '../../hooks/notifications/useNotifications';
 import {useOpenSection} from '../../navigation/useOpenSection';
 import HomeHero from './HomeHero';
+import NewsCard from './NewsCard';
+import NewsInvitation from './NewsInvitation';
 import NextBookingsCard from './NextBookingsCard';
 
 const HomeScreen = () => {
@@ -57,6 +59,8 @@ const HomeScreen = () => {
       <InlineError error={update.error} />
       <HomeHero />
       <NextBookingsCard />
+      <NewsInvitation />
+      <NewsCard />
     </ScrollFrame>
   );
 };

@@ -1,0 +1,3 @@
+const PeopleFinder = () => null;
+
+export default PeopleFinder;

@@ -1,0 +1,7 @@
+interface QrScannerProps {
+  onCode(text: string): void;
+}
+
+const QrScanner = (_props: QrScannerProps) => null;
+
+export default QrScanner;

@@ -1,0 +1,3 @@
+export function useUnreadMessageCount(_clubId: string): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function usePendingReferralCount(_clubId: string): number {
+  return 0;
+}

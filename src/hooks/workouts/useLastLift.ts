@@ -1,0 +1,5 @@
+export function useLastLift(
+  _machineId: string,
+): {doneAt: number; summary: string} | null {
+  return null;
+}

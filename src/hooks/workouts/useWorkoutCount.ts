@@ -1,0 +1,3 @@
+export function useWorkoutCount(_monthStart: number): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,7 @@
+import {ScrollFrame} from '../../components';
+
+const AssessmentsScreen = () => (
+  <ScrollFrame title="Assessments">{null}</ScrollFrame>
+);
+
+export default AssessmentsScreen;

@@ -1,0 +1,7 @@
+import {ScrollFrame} from '../../components';
+
+const CoachConsoleScreen = () => (
+  <ScrollFrame title="CoachConsole">{null}</ScrollFrame>
+);
+
+export default CoachConsoleScreen;

@@ -1,0 +1,7 @@
+import {ScrollFrame} from '../../components';
+
+const ManageDealsScreen = () => (
+  <ScrollFrame title="ManageDeals">{null}</ScrollFrame>
+);
+
+export default ManageDealsScreen;

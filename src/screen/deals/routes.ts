@@ -1,0 +1,7 @@
+import ManageDealsScreen from './ManageDealsScreen';
+import PartnersScreen from './PartnersScreen';
+
+export const dealAdminScreens = {
+  Partners: PartnersScreen,
+  ManageDeals: ManageDealsScreen,
+};

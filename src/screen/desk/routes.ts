@@ -1,0 +1,7 @@
+import BookingListScreen from './BookingListScreen';
+import MembersScreen from './MembersScreen';
+
+export const deskScreens = {
+  BookingList: BookingListScreen,
+  Members: MembersScreen,
+};

@@ -1,0 +1,3 @@
+const NewsCard = () => null;
+
+export default NewsCard;

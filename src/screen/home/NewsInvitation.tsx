@@ -1,0 +1,3 @@
+const NewsInvitation = () => null;
+
+export default NewsInvitation;

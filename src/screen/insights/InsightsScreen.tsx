@@ -1,0 +1,5 @@
+import {ScrollFrame} from '../../components';
+
+const InsightsScreen = () => <ScrollFrame title="Insights">{null}</ScrollFrame>;
+
+export default InsightsScreen;

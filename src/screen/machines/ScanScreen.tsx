@@ -1,0 +1,5 @@
+import {ScrollFrame} from '../../components';
+
+const ScanScreen = () => <ScrollFrame title="Scan">{null}</ScrollFrame>;
+
+export default ScanScreen;

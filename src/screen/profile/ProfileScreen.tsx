@@ -1,0 +1,5 @@
+import {ScrollFrame} from '../../components';
+
+const ProfileScreen = () => <ScrollFrame title="Profile">{null}</ScrollFrame>;
+
+export default ProfileScreen;

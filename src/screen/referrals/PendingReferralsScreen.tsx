@@ -1,0 +1,7 @@
+import {ScrollFrame} from '../../components';
+
+const PendingReferralsScreen = () => (
+  <ScrollFrame title="PendingReferrals">{null}</ScrollFrame>
+);
+
+export default PendingReferralsScreen;

@@ -1,0 +1,3 @@
+import AddToWorkoutScreen from './AddToWorkoutScreen';
+
+export const workoutScreens = {AddToWorkout: AddToWorkoutScreen};
