@@ -38,6 +38,7 @@ module.exports = {
       ],
       setupFilesAfterEnv: [
         `${support}/nativeLibraries.js`,
+        `${support}/compileAhead.js`,
         `${support}/testingLibrary.js`,
         `${support}/failOnConsole.js`,
       ],
