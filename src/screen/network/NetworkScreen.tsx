@@ -1,5 +1,28 @@
-import {ScrollFrame} from '../../components';
+import {useNavigation} from '@react-navigation/native';
+import {Card, ScrollFrame, TileMenu} from '../../components';
 
-const NetworkScreen = () => <ScrollFrame title="Network">{null}</ScrollFrame>;
+const NetworkScreen = () => {
+  const navigation = useNavigation();
+  return (
+    <ScrollFrame title="Network admin">
+      <Card title="Run the network">
+        <TileMenu
+          tiles={[
+            {
+              label: 'Partners',
+              icon: 'handshake-outline',
+              onPress: () => navigation.navigate('Partners'),
+            },
+            {
+              label: 'Deals',
+              icon: 'tag-outline',
+              onPress: () => navigation.navigate('ManageDeals'),
+            },
+          ]}
+        />
+      </Card>
+    </ScrollFrame>
+  );
+};
 
 export default NetworkScreen;
