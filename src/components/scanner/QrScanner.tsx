@@ -1,7 +1,27 @@
+import {useIsInView} from '../../hooks/machines/useIsInView';
+import CameraNotice from './CameraNotice';
+import {useCameraAccess} from './useCameraAccess';
+import Viewfinder from './Viewfinder';
+
 interface QrScannerProps {
+  /** Called once for a code, however long it stays in view. */
   onCode(text: string): void;
 }
 
-const QrScanner = (_props: QrScannerProps) => null;
+/** A card that reads QR codes, or explains why it cannot. */
+const QrScanner = ({onCode}: QrScannerProps) => {
+  const inView = useIsInView();
+  const {access, request, reportUnavailable, retry} = useCameraAccess(inView);
+
+  return access === 'granted' ? (
+    <Viewfinder
+      active={inView}
+      onCode={onCode}
+      onUnavailable={reportUnavailable}
+    />
+  ) : (
+    <CameraNotice obstacle={access} onAllow={request} onRetry={retry} />
+  );
+};
 
 export default QrScanner;
