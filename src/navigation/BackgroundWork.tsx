@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useSaveHomeMachines} from '../hooks/machines/useSaveHomeMachines';
 import {usePush} from '../hooks/notifications/usePush';
+import {useReminders} from '../hooks/reminders/useReminders';
 
 interface BackgroundWorkProps {
   children: ReactNode;
@@ -9,6 +10,7 @@ interface BackgroundWorkProps {
 /** What goes on for a signed-in member, whichever screen is in view. */
 const BackgroundWork = ({children}: BackgroundWorkProps) => {
   usePush();
+  useReminders();
   useSaveHomeMachines();
   return children;
 };
