@@ -1,1 +1,3 @@
-export const deskHandlers = {};
+import {findPeople} from './findPeople';
+
+export const deskHandlers = {findPeople};

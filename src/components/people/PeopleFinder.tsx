@@ -1,3 +1,89 @@
-const PeopleFinder = () => null;
+import {useState, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import {MAX_PEOPLE_FOUND, type Person} from '../../domain/desk/person';
+import {usePeopleSearch} from '../../hooks/desk/usePeopleSearch';
+import type {LoadableList} from '../../utils/loadable';
+import SearchBox from '../controls/SearchBox';
+import type {EmptyStateProps} from '../feedback/EmptyState';
+import type {FrameOptions} from '../frames/Frame';
+import ListFrame from '../frames/ListFrame';
+import PersonRow from './PersonRow';
+
+const NOTHING_TYPED: EmptyStateProps = {
+  icon: 'account-search-outline',
+  title: 'Find a member of any club',
+  hint: 'Type a name, an e-mail address or the last 4 digits of a phone number.',
+};
+
+const NOBODY_FOUND: EmptyStateProps = {
+  icon: 'account-question-outline',
+  title: 'Nobody matches your search',
+  hint: 'Check the spelling, or try their e-mail address or whole phone number.',
+};
+
+interface Listing {
+  heading?: string;
+  source: LoadableList<Person>;
+  empty: EmptyStateProps;
+}
+
+interface PeopleFinderProps extends FrameOptions {
+  onPick(person: Person): void;
+  /** Who is listed until something is typed. */
+  beforeSearch?: Listing;
+  /** A Tag for the end of a person's row. */
+  renderStatus?(person: Person): ReactNode;
+  /** Nobody can be picked for now. */
+  disabled?: boolean;
+}
+
+/** A whole screen on which staff look someone up. */
+const PeopleFinder = ({
+  onPick,
+  beforeSearch,
+  renderStatus,
+  disabled,
+  ...frame
+}: PeopleFinderProps) => {
+  const [search, setSearch] = useState('');
+  const found = usePeopleSearch(search);
+  const isBlank = search.trim() === '';
+  const results: Listing = {
+    heading:
+      found.data?.length === MAX_PEOPLE_FOUND
+        ? `First ${MAX_PEOPLE_FOUND} matches`
+        : undefined,
+    source: found,
+    empty: isBlank ? NOTHING_TYPED : NOBODY_FOUND,
+  };
+
+  const pick = (person: Person) => {
+    Keyboard.dismiss();
+    onPick(person);
+  };
+
+  return (
+    <ListFrame
+      offlineNote="Reconnect to look someone up."
+      {...frame}
+      {...(isBlank && beforeSearch ? beforeSearch : results)}
+      above={
+        <SearchBox
+          label="Name, phone or e-mail"
+          value={search}
+          onChange={setSearch}
+        />
+      }
+      renderItem={person => (
+        <PersonRow
+          person={person}
+          status={renderStatus?.(person)}
+          disabled={disabled}
+          onPress={() => pick(person)}
+        />
+      )}
+    />
+  );
+};
 
 export default PeopleFinder;
