@@ -1,1 +1,14 @@
-export const assessmentHandlers = {};
+import {bookAssessment, cancelAssessment} from './bookAndCancel';
+import {cancelSlot} from './cancelSlot';
+import {publishSlots, reopenSlot} from './offerSlots';
+import {markSlotMissed, saveAssessmentResult} from './recordOutcome';
+
+export const assessmentHandlers = {
+  bookAssessment,
+  cancelAssessment,
+  publishSlots,
+  cancelSlot,
+  reopenSlot,
+  markSlotMissed,
+  saveAssessmentResult,
+};
