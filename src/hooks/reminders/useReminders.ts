@@ -10,6 +10,7 @@ import {liveUpcomingBookings} from '../../services/bookings';
 import type {Reminder} from '../../services/device/types';
 import {replaceReminders} from '../../services/reminders';
 import {useLiveWhile} from '../data/useLive';
+import {useReminderOptIn} from './useReminderOptIn';
 
 function remindersAhead(bookings: Booking[], clubs: Club[]): Reminder[] {
   return bookings
