@@ -6,6 +6,7 @@ import {
   isLateCancellation,
   NO_SHOW_AFTER_MS,
   requireNotEnded,
+  requireNotStarted,
   requireScheduled,
 } from './policy';
 import {
@@ -33,7 +34,10 @@ export type SessionEdit = Partial<
   >
 >;
 
-function mattersToMembers(before: Session, after: Session): boolean {
+export function changesTimeRoomOrCoach(
+  before: Session,
+  after: Session,
+): boolean {
   return (
     before.startsAt !== after.startsAt ||
     before.endsAt !== after.endsAt ||
@@ -42,6 +46,21 @@ function mattersToMembers(before: Session, after: Session): boolean {
   );
 }
 
+/** `which` names the session, where a change reaches several. */
+export function requireRoomForBooked(
+  {capacity, bookedCount}: Session,
+  which = 'this session',
+): void {
+  if (capacity < bookedCount) {
+    throw new Refusal(
+      'conflict',
+      `${bookedCount} people are booked for ${which}, so the capacity cannot be lower.`,
+      'capacity',
+    );
+  }
+}
+
+/** Safe to repeat. */
 export function editSession(
   roster: Roster,
   edit: SessionEdit,
@@ -50,20 +69,17 @@ export function editSession(
   requireScheduled(roster.session);
   requireNotEnded(roster.session, now);
   const session = {...roster.session, ...edit};
-  if (session.capacity < session.bookedCount) {
-    throw new Refusal(
-      'conflict',
-      `${session.bookedCount} people are booked, so the capacity cannot be lower.`,
-      'capacity',
-    );
+  if (session.startsAt !== roster.session.startsAt) {
+    requireNotStarted(roster.session, now);
   }
+  requireRoomForBooked(session);
 
   const bookings = roster.bookings.map(booking => ({
     ...booking,
     ...summaryOf(session),
   }));
   const edited = {...roster, session, bookings};
-  const told = mattersToMembers(roster.session, session)
+  const told = changesTimeRoomOrCoach(roster.session, session)
     ? withNotice(edited, 'sessionChanged', bookings.filter(isActive))
     : edited;
   const leavesLateSpotOpen =

@@ -1,0 +1,32 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {Session} from '../../../src/domain/booking/session';
+import {clashesOf, type Clash} from '../../../src/domain/schedule/clashes';
+import {MAX_DURATION_MIN} from '../../../src/domain/schedule/classType';
+import {MINUTE} from '../../../src/domain/time';
+import {collectionOf, dataOf} from '../core/documents';
+
+function readOverlapping(
+  db: Firestore,
+  {clubId, startsAt, endsAt}: Session,
+): Promise<Session[]> {
+  return collectionOf(db, 'sessions')
+    .where('clubId', '==', clubId)
+    .where('startsAt', '>', startsAt - MAX_DURATION_MIN * MINUTE)
+    .where('startsAt', '<', endsAt)
+    .where('endsAt', '>', startsAt)
+    .orderBy('startsAt')
+    .orderBy('endsAt')
+    .get()
+    .then(dataOf);
+}
+
+/** A query for each session reads far less than the months that a series spans. */
+export async function findClashes(
+  db: Firestore,
+  planned: Session[],
+): Promise<Clash[]> {
+  const overlapping = await Promise.all(
+    planned.map(session => readOverlapping(db, session)),
+  );
+  return clashesOf(planned, overlapping.flat());
+}
