@@ -76,6 +76,7 @@ export function profileOf(id) {
     homeClubId: 'riverside',
     followedClubIds: [],
     pushOptIn: false,
+    pushOptInAnswered: false,
     referralCode: 'GYM4PKAA',
     ...PEOPLE[id],
   };

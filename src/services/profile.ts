@@ -16,6 +16,7 @@ export type ProfileChanges = Partial<
     | 'homeClubId'
     | 'followedClubIds'
     | 'pushOptIn'
+    | 'pushOptInAnswered'
   >
 >;
 

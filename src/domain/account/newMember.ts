@@ -21,6 +21,7 @@ export function newMember(identity: Identity, now: Instant): User {
     homeClubId: null,
     followedClubIds: [],
     pushOptIn: false,
+    pushOptInAnswered: false,
     role: 'member',
     staffClubId: null,
     claimsSetAt: null,

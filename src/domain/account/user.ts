@@ -17,6 +17,8 @@ export interface User {
   homeClubId: string | null;
   followedClubIds: string[];
   pushOptIn: boolean;
+  /** Home invites the member to turn news push on until this is set. */
+  pushOptInAnswered: boolean;
   role: Role;
   /** Set for staff and coaches. An admin works at every club. */
   staffClubId: string | null;
