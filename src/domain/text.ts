@@ -36,3 +36,12 @@ export function tidyCode(typed: string): string {
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** The start of a text on one line, with an ellipsis if there is more. */
+export function excerpt(text: string, maxLength: number): string {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  const start = letters.slice(0, maxLength).join('');
+  return letters.length > maxLength
+    ? `${start.replace(/[.,:;]? \S{0,20}$/, '')}…`
+    : start;
+}
