@@ -10,7 +10,11 @@ import {now, server, store, stored} from './server';
 /** A user who can call the handlers. Their token keeps the role that they have now. */
 export function actingAs(user) {
   const call = (name, input, instance = server) =>
-    handlers[name](instance, {id: user.id, role: user.role}, input);
+    handlers[name](
+      instance,
+      {id: user.id, role: user.role, signedInAt: now()},
+      input,
+    );
   return {
     ...user,
     call,

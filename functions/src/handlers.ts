@@ -1,5 +1,6 @@
 import type {CallName} from '../../src/domain/callables';
 import {createProfile} from './account/createProfile';
+import {deleteAccount} from './account/deleteAccount';
 import {assessmentHandlers} from './assessments/handlers';
 import {bookingHandlers} from './booking/handlers';
 import type {Handler} from './core/handler';
@@ -15,6 +16,7 @@ import {scheduleHandlers} from './schedule/handlers';
 /** The type makes sure that every call of the contract has its handler. */
 export const handlers: {[Name in CallName]: Handler<Name>} = {
   createProfile,
+  deleteAccount,
   ...bookingHandlers,
   ...assessmentHandlers,
   ...dealHandlers,

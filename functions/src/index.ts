@@ -1,7 +1,9 @@
 import {initializeApp} from 'firebase-admin/app';
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
+import * as functionsV1 from 'firebase-functions/v1';
 import type {User} from '../../src/domain/account/user';
+import {cleanUpDeletedAccount} from './account/deleteAccount';
 import {spreadProfile} from './account/spreadProfile';
 import {createContext} from './core/context';
 import {RUNTIME, toCallable} from './core/toCallable';
@@ -27,6 +29,13 @@ export const profileChanged = onDocumentUpdated(
       data.after.data() as User,
     ),
 );
+
+// Only the first generation of functions has this trigger.
+export const accountDeleted = functionsV1
+  .region(RUNTIME.region)
+  .runWith({failurePolicy: true, timeoutSeconds: RUNTIME.timeoutSeconds})
+  .auth.user()
+  .onDelete(({uid}) => cleanUpDeletedAccount(context, uid));
 
 export const sweepNoShows = onSchedule(
   {...RUNTIME, schedule: 'every 5 minutes'},

@@ -6,6 +6,7 @@ import {
 } from 'firebase-functions/https';
 import {FUNCTIONS_REGION, type CallName} from '../../../src/domain/callables';
 import {Refusal, type RefusalDetails} from '../../../src/domain/refusal';
+import {SECOND} from '../../../src/domain/time';
 import type {Context} from './context';
 import type {Caller, Handler} from './handler';
 
@@ -23,7 +24,11 @@ function callerOf({auth}: CallableRequest): Caller {
   if (!auth) {
     throw new Refusal('signed-out', 'Sign in again to continue.');
   }
-  return {id: auth.uid, role: auth.token.role ?? 'member'};
+  return {
+    id: auth.uid,
+    role: auth.token.role ?? 'member',
+    signedInAt: auth.token.auth_time * SECOND,
+  };
 }
 
 /** HttpsError's own codes are a fixed set, so ours travel in the details. */

@@ -1,5 +1,6 @@
 import type {CountryCode} from '../phone';
-import type {ClockTime, Weekday} from '../time';
+import {matchesSearch} from '../text';
+import {timeZonesOf, type ClockTime, type Weekday} from '../time';
 
 /** A closing time at or before the opening time falls on the next day. */
 export interface DayHours {
@@ -29,4 +30,16 @@ export const CLUB_DIRECTORY_ID = 'clubs';
 export interface ClubDirectory {
   id: string;
   clubs: Record<string, Club>;
+}
+
+export function clubsMatching(clubs: Club[], search: string): Club[] {
+  return clubs.filter(({name, city, postcode}) =>
+    matchesSearch(`${name} ${city} ${postcode}`, search),
+  );
+}
+
+/** Undefined for a country that leaves a choice. */
+export function soleTimeZoneOf(country: CountryCode): string | undefined {
+  const zones = timeZonesOf(country);
+  return zones.length === 1 ? zones[0] : undefined;
 }

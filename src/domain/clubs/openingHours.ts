@@ -3,10 +3,15 @@ import {
   clockAt,
   dateAt,
   weekdayOf,
+  WEEKDAYS,
   type CalendarDate,
   type Instant,
+  type Weekday,
 } from '../time';
-import type {Club, DayHours} from './club';
+import type {Club, DayHours, OpeningHours} from './club';
+
+/** What the club editor starts an open day with. */
+export const USUAL_HOURS: DayHours = {opens: '06:00', closes: '22:00'};
 
 function hoursOn(club: Club, date: CalendarDate): DayHours | null {
   return club.openingHours[weekdayOf(date)];
@@ -49,4 +54,16 @@ export function openingStatus(club: Club, now: Instant): string {
   return tomorrow
     ? `${club.name} opens tomorrow at ${tomorrow.opens}`
     : `${club.name} is closed`;
+}
+
+/** Gives one day's hours to the rest of the week. Closed days stay closed. */
+export function copiedToLaterDays(
+  week: OpeningHours,
+  day: Weekday,
+): OpeningHours {
+  const copied = {...week};
+  for (const later of WEEKDAYS.slice(WEEKDAYS.indexOf(day) + 1)) {
+    copied[later] &&= week[day];
+  }
+  return copied;
 }

@@ -1,0 +1,28 @@
+import type {Query} from 'firebase-admin/firestore';
+import type {User} from '../../../src/domain/account/user';
+import {personOf, type Person} from '../../../src/domain/desk/person';
+import {teamChoiceSchema} from '../../../src/domain/network/calls';
+import {requireAdmin} from '../core/access';
+import {collectionOf, dataOf} from '../core/documents';
+import type {Handler} from '../core/handler';
+import {parseInput} from '../core/parseInput';
+
+/** Well above any club's team. Anyone beyond it is still found by search. */
+const MOST_LISTED = 100;
+
+async function byName(people: Query<User>): Promise<Person[]> {
+  return dataOf(await people.limit(MOST_LISTED).get())
+    .map(personOf)
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+export const listTeam: Handler<'listTeam'> = async (context, caller, data) => {
+  await requireAdmin(context, caller);
+  const {clubId} = parseInput(teamChoiceSchema, data);
+  const users = collectionOf(context.db, 'users');
+  const [clubTeam, admins] = await Promise.all([
+    byName(users.where('staffClubId', '==', clubId)),
+    byName(users.where('role', '==', 'admin')),
+  ]);
+  return [...clubTeam, ...admins];
+};
