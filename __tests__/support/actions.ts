@@ -31,6 +31,10 @@ export async function choose(label, option) {
   fireEvent.press(await screen.findByRole('radio', {name: option}));
 }
 
+export async function tick(name) {
+  fireEvent.press(await screen.findByRole('checkbox', {name}));
+}
+
 /** `value` is YYYY-MM-DD or HH:mm. */
 export async function pickDateTime(label, value) {
   await press(label);

@@ -21,6 +21,7 @@ export {default as SideBySide} from './content/SideBySide';
 export {default as TileMenu} from './content/TileMenu';
 export {default as TimeBlock} from './content/TimeBlock';
 
+export {default as ChipGroup} from './controls/ChipGroup';
 export {default as ClubSelector} from './controls/ClubSelector';
 export {default as DayStrip} from './controls/DayStrip';
 export {default as OptionSheet, type Option} from './controls/OptionSheet';

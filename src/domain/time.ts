@@ -92,6 +92,11 @@ export function wholeDay(date: CalendarDate, timeZone: string): Period {
   };
 }
 
+/** A bound for "from now on" that equal queries can share. */
+export function startOfHour(instant: Instant): Instant {
+  return instant - (instant % HOUR);
+}
+
 export function startOfMonth(instant: Instant, timeZone: string): Instant {
   return moment.tz(instant, timeZone).startOf('month').valueOf();
 }

@@ -6,7 +6,7 @@ import {
   where,
 } from 'firebase/firestore';
 import type {Booking} from '../domain/booking/booking';
-import type {Instant} from '../domain/time';
+import {startOfHour, type Instant} from '../domain/time';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
@@ -26,7 +26,7 @@ export function liveUpcomingBookings(
   const upcoming = query(
     bookingsOf(backend, userId),
     where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
-    where('endsAt', '>', Date.now()),
+    where('endsAt', '>', startOfHour(Date.now())),
     orderBy('endsAt'),
     limit(MOST_UPCOMING),
   );

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {toggled} from '../../utils/toggled';
 import OptionSheet from '../controls/OptionSheet';
 import PickerButton from './PickerButton';
 import type {SelectFieldProps} from './SelectField';
@@ -11,13 +12,6 @@ const MultiSelectField = ({name, options, ...labels}: SelectFieldProps) => {
     .filter(option => chosen.includes(option.value))
     .map(option => option.label)
     .join(', ');
-
-  const toggle = (value: string) =>
-    setValue(
-      chosen.includes(value)
-        ? chosen.filter(other => other !== value)
-        : [...chosen, value],
-    );
 
   const close = () => {
     setOpen(false);
@@ -38,7 +32,7 @@ const MultiSelectField = ({name, options, ...labels}: SelectFieldProps) => {
           title={labels.label}
           options={options}
           chosen={chosen}
-          onChoose={toggle}
+          onChoose={value => setValue(toggled(chosen, value))}
           onClose={close}
         />
       )}

@@ -1,9 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useBackend} from '../../core/dependencies';
+import type {Session} from '../../domain/booking/session';
 import type {Club} from '../../domain/clubs/club';
 import {daysFrom, HOUR, type CalendarDate} from '../../domain/time';
-import {liveTimetable} from '../../services/timetable';
+import {liveTimetable, TIMETABLE_KEY} from '../../services/timetable';
 import {liveQueryOptions, useLive} from '../data/useLive';
 
 const REFETCH_WEEK_AFTER_MS = 12 * HOUR;
@@ -23,4 +24,11 @@ export function usePrefetchWeek(club: Club, today: CalendarDate): void {
       client.prefetchQuery({...day, staleTime: REFETCH_WEEK_AFTER_MS});
     }
   }, [backend, client, club, today]);
+}
+
+/** The sessions of every timetable day that is already on the phone. */
+export function useSeenSessions(): Session[] {
+  return useQueryClient()
+    .getQueriesData<Session[]>({queryKey: [TIMETABLE_KEY]})
+    .flatMap(([, sessions]) => sessions ?? []);
 }

@@ -6,14 +6,18 @@ import {
   ScrollFrame,
   Text,
 } from '../../components';
+import {standingOf} from '../../domain/booking/standing';
 import {useUpcomingBookings} from '../../hooks/booking/useBookings';
 import {useSession} from '../../hooks/booking/useSession';
+import {useNow} from '../../hooks/useNow';
+import AlternativesCard from './AlternativesCard';
 import BookingFooter from './BookingFooter';
 import SessionHero from './SessionHero';
 
 const SessionScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
   const source = useSession(route.params.sessionId);
   const bookings = useUpcomingBookings();
+  const now = useNow();
   const session = source.data;
 
   if (!session) {
@@ -21,6 +25,7 @@ const SessionScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
   }
   const booking =
     bookings.data?.find(({sessionId}) => sessionId === session.id) ?? null;
+  const standing = standingOf(session, booking, now);
   const refresh = () => Promise.all([source.refetch(), bookings.refetch()]);
 
   return (
@@ -32,6 +37,9 @@ const SessionScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
       footer={<BookingFooter session={session} booking={booking} />}>
       <InlineError error={source.error ?? bookings.error} onRetry={refresh} />
       <SessionHero session={session} />
+      {(standing === 'full' || standing === 'waitlisted') && (
+        <AlternativesCard session={session} bookings={bookings.data ?? []} />
+      )}
       {session.description !== '' && (
         <Card title="About this class">
           <Text tone="muted">{session.description}</Text>
