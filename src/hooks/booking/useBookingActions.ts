@@ -64,6 +64,8 @@ export function useBookingActions() {
     cancel,
     isBooking: booking.isPending,
     isCancelling: cancelling.isPending,
-    error: booking.error ?? cancelling.error,
+    bookError: booking.error,
+    cancelError: cancelling.error,
+    cancelledSessionId: cancelling.variables?.sessionId,
   };
 }

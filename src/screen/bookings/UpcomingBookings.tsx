@@ -19,7 +19,11 @@ const UpcomingBookings = ({tabs}: UpcomingBookingsProps) => {
   const online = useOnline();
   const now = useNow();
   const bookings = useUpcomingBookings();
-  const {cancel, isCancelling, error} = useBookingActions();
+  const {cancel, isCancelling, cancelError, cancelledSessionId} =
+    useBookingActions();
+  const isStillHeld = bookings.data?.some(
+    ({sessionId}) => sessionId === cancelledSessionId,
+  );
 
   const renderBooking = (booking: Booking) => {
     const canCancel = online && !isCancelling && now < booking.startsAt;
@@ -50,7 +54,7 @@ const UpcomingBookings = ({tabs}: UpcomingBookingsProps) => {
       above={
         <>
           {tabs}
-          <InlineError error={error} />
+          {isStillHeld && <InlineError error={cancelError} />}
         </>
       }
       heading="Coming up"

@@ -14,9 +14,14 @@ interface BookingFooterProps {
 
 const BookingFooter = ({session, booking}: BookingFooterProps) => {
   const {timeZone} = useClub(session.clubId);
-  const {book, cancel, isBooking, isCancelling, error} = useBookingActions();
+  const {book, cancel, isBooking, isCancelling, bookError, cancelError} =
+    useBookingActions();
   const disabled = !useOnline() || isBooking || isCancelling;
   const offer = offerFor(session, booking, timeZone, useNow());
+
+  // A lost reply stops mattering once the listener shows that it went through.
+  const error =
+    (offer.book ? bookError : null) ?? (booking ? cancelError : null);
 
   return (
     <>

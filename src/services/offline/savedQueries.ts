@@ -27,6 +27,15 @@ function isSaved({meta, state}: Pick<Query, 'meta' | 'state'>): boolean {
   return save === 'always' || save.until > Date.now();
 }
 
+/** An unreadable copy counts as none: the server has it all. */
+function parseOrNothing(json: string) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
 export function savedQueryOptions(
   storage: AccountStorage,
 ): PersistQueryClientProviderProps['persistOptions'] {
@@ -35,6 +44,7 @@ export function savedQueryOptions(
       storage,
       key: 'queries',
       retry: removeOldestQuery,
+      deserialize: parseOrNothing,
     }),
     buster: FORMAT,
     maxAge: Infinity,
