@@ -3,7 +3,7 @@
  * and what staff type is read as one or two such keys.
  */
 import {fold} from '../text';
-import {fullName, nameWords, type User} from './user';
+import {nameWords, type User} from './user';
 
 /** Keeps the list short for very long names and addresses. */
 const MOST_NAME_LETTERS = 12;
@@ -37,13 +37,20 @@ function wordsOf(name: string): string[] {
   return nameWords(name.replace(/[.,]/g, ' '));
 }
 
+/** O'Brien and Le Gall are also typed as one word. */
+function ownWordsOf({firstName, lastName}: Findable): string[] {
+  return [firstName, lastName]
+    .map(wordsOf)
+    .flatMap(words => (words.length > 1 ? [...words, words.join('')] : words));
+}
+
 function nameKey(beginnings: string[]): string {
   return [...beginnings].sort().join(' ');
 }
 
 /** Pairs of words pick out one Lena Martin among many Lenas and Martins. */
-function nameKeysOf(name: string): string[] {
-  const words = wordsOf(name).map(word =>
+function nameKeysOf(person: Findable): string[] {
+  const words = ownWordsOf(person).map(word =>
     beginningsOf(word, MOST_NAME_LETTERS),
   );
   const pairs = words.flatMap((beginnings, index) => {
@@ -56,7 +63,7 @@ function nameKeysOf(name: string): string[] {
 export function searchKeysOf(person: Findable): string[] {
   return [
     ...new Set([
-      ...nameKeysOf(fullName(person)),
+      ...nameKeysOf(person),
       ...beginningsOf(fold(person.email), MOST_EMAIL_LETTERS),
       ...PHONE_TAIL_LENGTHS.map(length => person.phone.slice(-length)),
     ]),
@@ -87,9 +94,7 @@ function byName(typed: string): Search {
   return {
     keys: [nameKey(firstAndLast)],
     matches: person =>
-      words.every(word =>
-        wordsOf(fullName(person)).some(own => own.startsWith(word)),
-      ),
+      words.every(word => ownWordsOf(person).some(own => own.startsWith(word))),
   };
 }
 
