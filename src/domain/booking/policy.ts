@@ -49,6 +49,16 @@ export function requireBookingOpened(session: Session, now: Instant): void {
   }
 }
 
+export function requireNoOverlap(holds: Hold[], session: Session): void {
+  const clash = holds.find(hold => overlaps(hold, session));
+  if (clash) {
+    throw new Refusal(
+      'overlap',
+      `This class overlaps a booking for ${clash.className}. Cancel that one first.`,
+    );
+  }
+}
+
 export function requireRoomInDiary(
   holds: Hold[],
   session: Session,
@@ -63,11 +73,5 @@ export function requireRoomInDiary(
       `The limit is ${MAX_FUTURE_BOOKINGS} upcoming bookings, waitlists included. Cancel one to book this class.`,
     );
   }
-  const clash = others.find(hold => overlaps(hold, session));
-  if (clash) {
-    throw new Refusal(
-      'overlap',
-      `This class overlaps a booking for ${clash.className}. Cancel that one first.`,
-    );
-  }
+  requireNoOverlap(others, session);
 }

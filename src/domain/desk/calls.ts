@@ -1,5 +1,8 @@
 import {object, type InferType} from 'yup';
-import {lineField} from '../fields';
+import type {Booking} from '../booking/booking';
+import {sessionChoiceSchema, type SessionChoice} from '../booking/calls';
+import {idField, lineField} from '../fields';
+import type {PassResult} from './pass';
 import type {Person} from './person';
 
 /** Room for the longest e-mail address, pasted with its owner's name. */
@@ -11,6 +14,18 @@ export const peopleSearchSchema = object({
   ),
 });
 
+export const memberInSessionSchema = sessionChoiceSchema.shape({
+  userId: idField(),
+});
+export type MemberInSession = InferType<typeof memberInSessionSchema>;
+
 export interface DeskCalls {
   findPeople(input: InferType<typeof peopleSearchSchema>): Person[];
+  bookForMember(input: MemberInSession): Booking;
+  cancelForMember(input: MemberInSession): Booking;
+  checkIn(input: MemberInSession): void;
+  undoCheckIn(input: MemberInSession): void;
+  checkInAll(input: SessionChoice): void;
+  addWalkIn(input: MemberInSession): void;
+  scanPass(input: MemberInSession): PassResult;
 }
