@@ -71,12 +71,13 @@ service cloud.firestore {
             || user.birthDate.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
           && (user.homeClubId == resource.data.homeClubId || isActiveClub(user.homeClubId))
           && (user.followedClubIds == resource.data.followedClubIds || areClubs(user.followedClubIds))
-          && user.pushOptIn is bool;
+          && user.pushOptIn is bool
+          && user.pushOptInAnswered is bool;
       }
 
       allow get: if isMe(userId);
       allow update: if isMe(userId)
-        && changesOnly(['firstName', 'lastName', 'phone', 'birthDate', 'homeClubId', 'followedClubIds', 'pushOptIn'])
+        && changesOnly(['firstName', 'lastName', 'phone', 'birthDate', 'homeClubId', 'followedClubIds', 'pushOptIn', 'pushOptInAnswered'])
         && isValidProfile(request.resource.data);
     }
 
