@@ -18,6 +18,8 @@ interface FormFrameProps<Values> extends Pick<
   submitLabel: string;
   destructive?: boolean;
   worksOffline?: boolean;
+  /** Called when the person leaves and agrees to lose what they typed. */
+  onDiscard?(): void;
   children: ReactNode;
 }
 
@@ -27,12 +29,13 @@ const FormFrame = <Values,>({
   submitLabel,
   destructive,
   worksOffline,
+  onDiscard,
   children,
   ...frame
 }: FormFrameProps<Values>) => {
   const online = useOnline();
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
-  useLeaveGuard(form.dirty && !form.isSubmitting);
+  useLeaveGuard(form.dirty && !form.isSubmitting, onDiscard);
 
   const submit = () => {
     Keyboard.dismiss();

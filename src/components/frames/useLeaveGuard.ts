@@ -2,7 +2,10 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useConfirm} from '../feedback/ConfirmProvider';
 
 /** Asks before Back, by button or gesture, throws away what was typed. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): void {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
 
@@ -15,6 +18,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): void {
       destructive: true,
     });
     if (sure) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
