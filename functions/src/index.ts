@@ -1,5 +1,8 @@
 import {initializeApp} from 'firebase-admin/app';
-import {onDocumentUpdated} from 'firebase-functions/firestore';
+import {
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
 import * as functionsV1 from 'firebase-functions/v1';
 import type {User} from '../../src/domain/account/user';
@@ -8,6 +11,7 @@ import {spreadProfile} from './account/spreadProfile';
 import {createContext} from './core/context';
 import {RUNTIME, toCallable} from './core/toCallable';
 import {handlers} from './handlers';
+import {pushNews} from './news/pushNews';
 import {sweep} from './sweep/sweep';
 
 const context = createContext(initializeApp());
@@ -36,6 +40,11 @@ export const accountDeleted = functionsV1
   .runWith({failurePolicy: true, timeoutSeconds: RUNTIME.timeoutSeconds})
   .auth.user()
   .onDelete(({uid}) => cleanUpDeletedAccount(context, uid));
+
+export const newsItemWritten = onDocumentWritten(
+  {...RUNTIME, document: 'newsItems/{newsItemId}', retry: true},
+  ({params}) => pushNews(context, params.newsItemId),
+);
 
 export const sweepNoShows = onSchedule(
   {...RUNTIME, schedule: 'every 5 minutes'},

@@ -7,16 +7,15 @@ const PAGE_SIZE = 100;
 
 /**
  * Leaves a member's messages with the clubs, without who wrote them. Call it
- * while the user document exists. A repeat finishes what is left.
+ * before the profile goes, so that today's name is removed from the texts too.
+ * A repeat finishes what is left.
  */
 export async function forgetMessages(
   {db}: Services,
   userId: string,
 ): Promise<void> {
   const user = (await docOf(db, 'users', userId).get()).data();
-  if (!user) {
-    return;
-  }
+  const current = user ? senderOf(user) : null;
   const stillNamed = collectionOf(db, 'contactMessages')
     .where('userId', '==', userId)
     .limit(PAGE_SIZE);
@@ -27,7 +26,7 @@ export async function forgetMessages(
     forgotten = await db.runTransaction(async transaction => {
       const page = await transaction.get(stillNamed);
       page.forEach(copy =>
-        transaction.set(copy.ref, anonymised(copy.data(), senderOf(user))),
+        transaction.set(copy.ref, anonymised(copy.data(), current)),
       );
       return page.size;
     });

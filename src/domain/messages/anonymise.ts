@@ -45,9 +45,9 @@ export function withoutDetails(text: string, {name, phone}: Sender): string {
 /** A profile can change, so both today's details and those of the time go. */
 export function anonymised(
   message: ContactMessage,
-  current: Sender,
+  current: Sender | null,
 ): ContactMessage {
-  const known = message.sender ? [message.sender, current] : [current];
+  const known = [message.sender, current].filter(sender => sender !== null);
   const clean = (text: string) => known.reduce(withoutDetails, text);
   return {
     ...message,
