@@ -11,6 +11,7 @@ export {default as Touchable} from './basics/Touchable';
 export {default as Card} from './content/Card';
 export {default as FactPairs} from './content/FactPairs';
 export {default as HeroCard} from './content/HeroCard';
+export {default as NewsRow} from './content/NewsRow';
 export {default as QrCode} from './content/QrCode';
 export {default as Ring} from './content/Ring';
 export {default as Row} from './content/Row';

@@ -1,0 +1,79 @@
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {
+  Button,
+  FormFrame,
+  InlineError,
+  showSuccess,
+  useConfirm,
+} from '../../components';
+import {newsDraftSchema} from '../../domain/news/calls';
+import {canStillPush, type NewsItem} from '../../domain/news/newsItem';
+import {useCall} from '../../hooks/data/useCall';
+import {useOnline} from '../../hooks/data/useOnline';
+import {useForm} from '../../hooks/useForm';
+import NewsFields from './NewsFields';
+
+const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
+  const {item} = route.params;
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const online = useOnline();
+  const correct = useCall('correctNews');
+  const remove = useCall('removeNews');
+
+  const leaveWith = (message: string) => {
+    showSuccess(message);
+    navigation.goBack();
+  };
+
+  const form = useForm({
+    schema: newsDraftSchema,
+    initialValues: {
+      title: item.title,
+      body: item.body,
+      sendPush: item.pushRequest === 'failed',
+    },
+    onSubmit: async draft => {
+      await correct.mutateAsync({...draft, id: item.id});
+      leaveWith('News saved');
+    },
+  });
+
+  const askToRemove = async () => {
+    const sure = await confirm({
+      title: 'Remove this news?',
+      message:
+        'It leaves the feed for good. Notifications that have gone out cannot be taken back.',
+      confirmLabel: 'Yes, remove',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (sure) {
+      // Otherwise leaving would ask about edits to an item that is gone.
+      form.resetForm();
+      remove.mutate(
+        {id: item.id},
+        {onSuccess: () => leaveWith('News removed')},
+      );
+    }
+  };
+
+  return (
+    <FormFrame
+      title="Edit news"
+      form={form}
+      submitLabel={form.values.sendPush ? 'Save and notify' : 'Save'}>
+      <NewsFields clubId={item.clubId} canPush={canStillPush(item)} />
+      <InlineError error={remove.error} />
+      <Button
+        label="Remove news"
+        look="destructive"
+        pending={remove.isPending}
+        disabled={!online}
+        onPress={askToRemove}
+      />
+    </FormFrame>
+  );
+};
+
+export default CorrectNewsScreen;
