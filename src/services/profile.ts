@@ -5,7 +5,7 @@ import type {Backend} from './firebase/backend';
 import {docOf} from './firebase/documents';
 import {watchDoc, type Live} from './firebase/live';
 
-/** All that the rules let a member change. */
+/** All that a member can choose for themselves. */
 export type ProfileChanges = Partial<
   Pick<
     User,
@@ -16,7 +16,6 @@ export type ProfileChanges = Partial<
     | 'homeClubId'
     | 'followedClubIds'
     | 'pushOptIn'
-    | 'pushOptInAnswered'
   >
 >;
 
@@ -33,5 +32,8 @@ export function updateProfile(
   userId: string,
   changes: ProfileChanges,
 ): Promise<void> {
-  return answered(updateDoc(docOf(db, 'users', userId), changes));
+  // Wherever news push is switched, that also answers Home's invitation.
+  const fields =
+    'pushOptIn' in changes ? {...changes, pushOptInAnswered: true} : changes;
+  return answered(updateDoc(docOf(db, 'users', userId), fields));
 }
