@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if signedIn();
     }
 
+    match /machineCatalogues/{clubId} {
+      allow get: if signedIn();
+    }
+
     match /newsItems/{id} {
       allow read: if signedIn();
     }

@@ -4,7 +4,8 @@ import type {Allowance, Booking} from './booking/booking';
 import type {Session} from './booking/session';
 import type {Club, ClubDirectory} from './clubs/club';
 import type {Deal, Partner} from './deals/deal';
-import type {Machine, MachineCounter} from './machines/machine';
+import type {MachineCatalogue} from './machines/catalogue';
+import type {Machine} from './machines/machine';
 import type {ContactMessage} from './messages/contactMessage';
 import type {NewsItem} from './news/newsItem';
 import type {DeviceToken, Notification} from './push/notification';
@@ -25,7 +26,7 @@ export interface Collections {
   sessions: Session;
   bookings: Booking;
   machines: Machine;
-  machineCounters: MachineCounter;
+  machineCatalogues: MachineCatalogue;
   workouts: Workout;
   workoutLogs: WorkoutLog;
   assessmentSlots: AssessmentSlot;

@@ -1,6 +1,8 @@
 import {tidyCode} from '../text';
 
-const MACHINE_CODE = /^M-[A-Z0-9]{1,12}-\d{1,9}$/;
+const AS_PRINTED = /^M-([A-Z0-9]{1,12})-(\d{1,9})$/;
+/** A phone's keyboard hides the dash, so people leave it out. */
+const WITHOUT_DASHES = /^M-?([A-Z]{1,12})-?(\d{1,9})$/;
 
 export function machineCode(clubShortCode: string, number: number): string {
   return `M-${clubShortCode}-${number}`;
@@ -9,5 +11,7 @@ export function machineCode(clubShortCode: string, number: number): string {
 /** The code in scanned or typed text, or null when the text is something else. */
 export function readMachineCode(text: string): string | null {
   const code = tidyCode(text);
-  return MACHINE_CODE.test(code) ? code : null;
+  const [, clubShortCode, number] =
+    AS_PRINTED.exec(code) ?? WITHOUT_DASHES.exec(code) ?? [];
+  return clubShortCode ? machineCode(clubShortCode, Number(number)) : null;
 }
