@@ -39,14 +39,14 @@ interface CameraNoticeProps {
 /** Says why there is no viewfinder, and how to get one. */
 const CameraNotice = ({obstacle, onAllow, onRetry}: CameraNoticeProps) => {
   const {links} = useDevice();
-  const allow = {label: 'Allow camera', onPress: onAllow};
   const settings = {
     label: 'Open settings',
     onPress: () => links.openSettings(),
   };
   const mainAction = {
-    notAsked: allow,
-    denied: allow,
+    // App Review refuses "Allow" on a button that leads to the first prompt.
+    notAsked: {label: 'Continue', onPress: onAllow},
+    denied: {label: 'Allow camera', onPress: onAllow},
     blocked: settings,
     unavailable: {label: 'Try the camera again', onPress: onRetry},
   }[obstacle];
