@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import type {CSSProperties} from 'react';
 import {View} from 'react-native';
 import type {VideoPlayerProps} from '../../../src/services/device/types';
+import {withVideoHost} from '../withVideoHost';
 
 const VideoPlayer = ({
   url,
@@ -36,7 +37,7 @@ const VideoPlayer = ({
   );
 };
 
-export default VideoPlayer;
+export default withVideoHost(VideoPlayer, location.origin);
 
 const fill: CSSProperties = {
   position: 'absolute',
