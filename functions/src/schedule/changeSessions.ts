@@ -1,5 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../src/domain/account/user';
+import {requireNotEnded} from '../../../src/domain/booking/policy';
 import type {Session} from '../../../src/domain/booking/session';
 import {
   cancelSession,
@@ -112,12 +113,14 @@ export const cancelSessions: Handler<'cancelSessions'> = async (
   caller,
   data,
 ) => {
-  const {db, rosters} = context;
+  const {db, clock, rosters} = context;
   const staff = await requireStaff(context, caller);
   const {sessionId, scope} = parseInput(sessionScopeSchema, data);
   const opened = await readOwnSession(db, staff, sessionId);
+  requireNotEnded(opened, clock());
 
   const cancel: RosterChange = {others: 'everyone', apply: cancelSession};
-  await rosters.change(opened.id, cancel);
+  // The opened one goes last, so that staff can still retry from it.
   await rosters.changeEach(await readLater(context, opened, scope), cancel);
+  await rosters.change(opened.id, cancel);
 };
