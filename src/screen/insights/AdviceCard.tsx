@@ -1,0 +1,46 @@
+import {Card, Row, Rows, Tag, Text, TimeBlock} from '../../components';
+import type {WeeklySlot} from '../../domain/insights/advice';
+import type {Tone} from '../../utils/palette';
+import {shortWeekdayName} from '../../utils/weekdayNames';
+
+interface AdviceCardProps {
+  title: string;
+  advice: string;
+  /** Said in place of the advice when there are no slots. */
+  otherwise: string;
+  slots: WeeklySlot[];
+  tone: Tone;
+  reasonFor(slot: WeeklySlot): string;
+}
+
+const AdviceCard = ({
+  title,
+  advice,
+  otherwise,
+  slots,
+  tone,
+  reasonFor,
+}: AdviceCardProps) => (
+  <Card title={title}>
+    <Text tone="muted">{slots.length > 0 ? advice : otherwise}</Text>
+    <Rows
+      items={slots}
+      renderItem={slot => (
+        <Row
+          leading={
+            <TimeBlock
+              time={slot.time}
+              caption={shortWeekdayName(slot.weekday)}
+              color={slot.color}
+            />
+          }
+          title={slot.className}
+          caption={`Over ${slot.sessions} sessions`}
+          status={<Tag label={reasonFor(slot)} tone={tone} />}
+        />
+      )}
+    />
+  </Card>
+);
+
+export default AdviceCard;
