@@ -13,6 +13,7 @@ import {
   requireFreeTime,
   requirePublishable,
   requireSameRun,
+  slotIdsOf,
   slotsOfRun,
   type Diary,
 } from '../../../src/domain/assessments/slotRun';
@@ -71,10 +72,13 @@ export const publishSlots: Handler<'publishSlots'> = async (
   const run = parseInput(slotRunSchema, data);
   const club = await requireActiveWorkplace(db, coach);
   const slots = slotsOfRun(run, coach, club);
-  const refOf = ({id}: AssessmentSlot) => docOf(db, 'assessmentSlots', id);
+  const refOf = (id: string) => docOf(db, 'assessmentSlots', id);
 
   await db.runTransaction(async transaction => {
-    const published = await readExisting(transaction, slots.map(refOf));
+    const published = await readExisting(
+      transaction,
+      slotIdsOf(run.runId).map(refOf),
+    );
     if (published.length > 0) {
       requireSameRun(published, slots);
       return;
@@ -82,7 +86,7 @@ export const publishSlots: Handler<'publishSlots'> = async (
     requirePublishable(run, club, clock());
     const diary = await readDiary(db, transaction, coach.id, slots);
     requireFreeTime(slots, diary, club);
-    slots.forEach(slot => transaction.create(refOf(slot), slot));
+    slots.forEach(slot => transaction.create(refOf(slot.id), slot));
   });
 };
 

@@ -10,7 +10,7 @@ import {
 } from '../fields';
 
 export const MAX_SCORES = 12;
-const MAX_SLOTS_IN_RUN = 16;
+export const MAX_SLOTS_IN_RUN = 16;
 
 export const slotChoiceSchema = object({slotId: idField()});
 export type SlotChoice = InferType<typeof slotChoiceSchema>;

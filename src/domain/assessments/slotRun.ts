@@ -9,11 +9,12 @@ import {
   instantAt,
   MINUTE,
   overlaps,
+  wholeDay,
   type CalendarDate,
   type Instant,
 } from '../time';
 import {periodOf, type AssessmentSlot} from './assessment';
-import type {SlotRun} from './calls';
+import {MAX_SLOTS_IN_RUN, type SlotRun} from './calls';
 
 export const PUBLISH_WEEKS = 8;
 
@@ -27,6 +28,14 @@ export function lastDayToPublish(today: CalendarDate): CalendarDate {
   return addDays(today, PUBLISH_WEEKS * 7);
 }
 
+/** Every id that a run could have used, however long it was. */
+export function slotIdsOf(runId: string): string[] {
+  return Array.from(
+    {length: MAX_SLOTS_IN_RUN},
+    (_, index) => `${runId}-${index + 1}`,
+  );
+}
+
 export function slotsOfRun(
   run: SlotRun,
   coach: User,
@@ -34,8 +43,9 @@ export function slotsOfRun(
 ): AssessmentSlot[] {
   const firstStart = instantAt(run.date, run.time, club.timeZone);
   const step = (run.durationMin + run.breakMin) * MINUTE;
-  return Array.from({length: run.count}, (_, index) => ({
-    id: `${run.runId}-${index + 1}`,
+  const ids = slotIdsOf(run.runId).slice(0, run.count);
+  return ids.map((id, index) => ({
+    id,
     clubId: club.id,
     coachId: coach.id,
     coachName: coach.firstName,
@@ -61,8 +71,17 @@ export function requirePublishable(
       'date',
     );
   }
-  if (instantAt(run.date, run.time, timeZone) <= now) {
+  const startsAt = instantAt(run.date, run.time, timeZone);
+  if (startsAt <= now) {
     throw new Refusal('invalid', 'That time has already passed.', 'time');
+  }
+  const minutes = run.count * run.durationMin + (run.count - 1) * run.breakMin;
+  if (startsAt + minutes * MINUTE > wholeDay(run.date, timeZone).endsAt) {
+    throw new Refusal(
+      'invalid',
+      'The last slot would end after midnight. Start earlier or publish fewer.',
+      'count',
+    );
   }
 }
 
@@ -103,7 +122,7 @@ export function requireSameRun(
         startsAt === slot.startsAt &&
         durationMin === slot.durationMin,
     );
-  if (!wanted.every(isPublished)) {
+  if (published.length !== wanted.length || !wanted.every(isPublished)) {
     throw new Refusal(
       'conflict',
       'Your first attempt was published after all. Go back to see those slots.',
