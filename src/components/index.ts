@@ -64,5 +64,7 @@ export {default as PendingFrame} from './frames/PendingFrame';
 export {default as ScrollFrame} from './frames/ScrollFrame';
 export {useLeaveGuard} from './frames/useLeaveGuard';
 
+export {default as ResultCards} from './assessments/ResultCards';
+export {default as ResultFacts} from './assessments/ResultFacts';
 export {default as PeopleFinder} from './people/PeopleFinder';
 export {default as QrScanner} from './scanner/QrScanner';

@@ -19,6 +19,11 @@ export function awaitsResult(slot: AssessmentSlot, now: Instant): boolean {
   return slot.state === 'booked' && hasStarted(slot, now);
 }
 
+/** A result is erased with its member's account, while the slot stays done. */
+export function hasResult({state, memberId}: AssessmentSlot): boolean {
+  return state === 'done' && memberId !== null;
+}
+
 /** A no-show takes one too, which is how a wrong mark is put right. */
 export function takesResult(slot: AssessmentSlot, now: Instant): boolean {
   return (

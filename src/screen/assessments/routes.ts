@@ -1,1 +1,7 @@
-export const assessmentScreens = {};
+import OpenSlotsScreen from './OpenSlotsScreen';
+import ResultScreen from './ResultScreen';
+
+export const assessmentScreens = {
+  OpenSlots: OpenSlotsScreen,
+  AssessmentResult: ResultScreen,
+};
