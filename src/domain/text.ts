@@ -1,3 +1,14 @@
+/** Unicode does not split these into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 /** Lower case, no accents, single spaces: the form in which text is compared. */
 export function fold(text: string): string {
   return text
@@ -6,7 +17,8 @@ export function fold(text: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter);
 }
 
 /** True when every word of the search is somewhere in the text. */
