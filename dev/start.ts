@@ -6,12 +6,12 @@ import {DEV_PORTS} from './emulators/address';
 import {connectAdmin} from './emulators/admin';
 import {METRO_PORT, startMetro} from './metro';
 import {LOOPBACK, requireFreePorts} from './ports';
+import {PREVIEW_PORT} from './preview/address';
 import {startPreview} from './preview/server';
 import {runTool} from './runTool';
 import {seed} from './seed';
 import {logins, PASSWORD} from './seed/logins';
 
-const PREVIEW_PORT = 5173;
 const SWEEP_INTERVAL_MS = 60_000;
 
 // This computer's address on the local network. Setting it opens the emulators,
@@ -51,7 +51,7 @@ runTool(async onExit => {
 
   console.log('Seeding…');
   const app = connectAdmin(ports);
-  await seed(app, previewUrl);
+  await seed(app);
 
   const preview = await startPreview({
     emulatorPorts: ports,

@@ -43,7 +43,7 @@ runTool(async onExit => {
     watch: false,
   });
   onExit(preview.stop);
-  await seed(connectAdmin(ports), previewUrl);
+  await seed(connectAdmin(ports));
 
   const failed: string[] = [];
   for (const tour of tours) {

@@ -12,14 +12,14 @@ import {seedReferrals} from './referrals';
 import {seedWorkouts} from './workouts';
 
 /** Fills empty emulators with a small network, dated from today. */
-export async function seed(app: App, previewUrl: string): Promise<void> {
+export async function seed(app: App): Promise<void> {
   const context = createContext(app);
   await seedClubs(context.db);
   await seedPeople(context);
   await seedTimetable(context.db, context.clock());
   await seedAssessments(context);
   await seedDeals(context);
-  await seedMachines(context, previewUrl);
+  await seedMachines(context);
   await seedMessages(context);
   await seedNews(context);
   await seedReferrals(context);

@@ -5,10 +5,7 @@ import {clubs} from './clubs';
 import {machineGuides} from './machineGuides';
 import {people} from './people';
 
-export async function seedMachines(
-  context: Context,
-  _previewUrl: string,
-): Promise<void> {
+export async function seedMachines(context: Context): Promise<void> {
   for (const club of Object.values(clubs)) {
     for (const details of machineGuides) {
       await machineHandlers.addMachine(context, people.admin, {
