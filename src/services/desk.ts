@@ -1,12 +1,19 @@
 import {limit, orderBy, query, where} from 'firebase/firestore';
-import type {Session} from '../domain/booking/session';
+import type {Booking} from '../domain/booking/booking';
+import {MAX_WAITLIST} from '../domain/booking/policy';
+import {MAX_CAPACITY, type Session} from '../domain/booking/session';
 import type {Instant} from '../domain/time';
 import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';
+import {TIMETABLE_KEY} from './timetable';
 
 /** Enough to leave a few, however many of a club's classes end in one hour. */
 const MOST_NEXT_SESSIONS = 12;
+/** The largest class and waitlist, and as many cancellations again. */
+const MOST_IN_SESSION = 2 * (MAX_CAPACITY + MAX_WAITLIST);
+/** Well above what the booking limit lets anyone hold. */
+const MOST_OF_MEMBER = 20;
 
 export function liveSessionsEndingAfter(
   {db}: Backend,
@@ -21,5 +28,42 @@ export function liveSessionsEndingAfter(
     orderBy('endsAt'),
     limit(MOST_NEXT_SESSIONS),
   );
-  return {key: ['nextSessions', clubId, instant], watch: watchQuery(sessions)};
+  // Under the timetable's key, a tapped session opens at once.
+  return {
+    key: [TIMETABLE_KEY, clubId, 'endingAfter', instant],
+    watch: watchQuery(sessions),
+  };
+}
+
+/** The rules let staff read bookings only by a query that names their club. */
+function bookingsAt({db}: Backend, clubId: string) {
+  return query(collectionOf(db, 'bookings'), where('clubId', '==', clubId));
+}
+
+export function liveSessionBookings(
+  backend: Backend,
+  session: Session,
+): Live<Booking[]> {
+  const bookings = query(
+    bookingsAt(backend, session.clubId),
+    where('sessionId', '==', session.id),
+    limit(MOST_IN_SESSION),
+  );
+  return {key: ['sessionBookings', session.id], watch: watchQuery(bookings)};
+}
+
+export function liveMemberBookings(
+  backend: Backend,
+  clubId: string,
+  userId: string,
+): Live<Booking[]> {
+  const bookings = query(
+    bookingsAt(backend, clubId),
+    where('userId', '==', userId),
+    where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
+    where('endsAt', '>', Date.now()),
+    orderBy('endsAt'),
+    limit(MOST_OF_MEMBER),
+  );
+  return {key: ['memberBookings', clubId, userId], watch: watchQuery(bookings)};
 }

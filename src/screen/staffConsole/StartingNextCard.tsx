@@ -16,6 +16,7 @@ import {useNextSessions} from '../../hooks/desk/useNextSessions';
 import {useNow} from '../../hooks/useNow';
 import {durationText} from '../../utils/bookingWording';
 import {foreignZoneName, shortDay} from '../../utils/dateWording';
+import {checkedInText} from '../../utils/deskWording';
 import {joinFacts} from '../../utils/joinFacts';
 
 interface StartingNextCardProps {
@@ -30,7 +31,7 @@ const StartingNextCard = ({club}: StartingNextCardProps) => {
   const today = dateAt(now, timeZone);
 
   const renderSession = (session: Session) => {
-    const {startsAt, attendedCount, bookedCount, capacity} = session;
+    const {startsAt, bookedCount, capacity} = session;
     const date = dateAt(startsAt, timeZone);
     const isOpen = isCheckInOpen(startsAt, now);
     return (
@@ -47,7 +48,7 @@ const StartingNextCard = ({club}: StartingNextCardProps) => {
         title={session.className}
         caption={joinFacts(
           isOpen
-            ? `${attendedCount} of ${bookedCount} checked in`
+            ? checkedInText(session)
             : `${bookedCount} of ${capacity} booked`,
           foreignZoneName(timeZone, startsAt),
         )}
