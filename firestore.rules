@@ -131,6 +131,102 @@ service cloud.firestore {
       allow get: if signedIn();
     }
 
+    function isWhole(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isListOfAtMost(value, max) {
+      return value is list && value.size() <= max;
+    }
+
+    function isNamedExercise(exercise) {
+      return isId(exercise.id)
+        && isText(exercise.name, 1, 60)
+        && (exercise.machineId == null || isId(exercise.machineId));
+    }
+
+    function isEffort(effort) {
+      return (effort.reps == null || isWhole(effort.reps, 1, 100))
+        && (effort.durationSec == null || isWhole(effort.durationSec, 0, 7200))
+        && (effort.reps != null || effort.durationSec > 0)
+        && (effort.loadKg == null
+          || (effort.loadKg is number && effort.loadKg >= 0 && effort.loadKg <= 500));
+    }
+
+    // Rules cannot loop, and 30 exercises would pass their limit of 1,000
+    // expressions. So workouts and logs have the length of their list checked,
+    // and its first and last entries. Nobody but the owner reads either.
+    match /workouts/{id} {
+      function isExercise(exercise) {
+        return hasExactly(exercise, ['id', 'machineId', 'name', 'sets', 'reps', 'loadKg', 'durationSec', 'restSec'])
+          && isNamedExercise(exercise)
+          && isEffort(exercise)
+          && isWhole(exercise.sets, 1, 20)
+          && isWhole(exercise.restSec, 0, 600);
+      }
+
+      function areExercises(all) {
+        return isListOfAtMost(all, 30)
+          && (all.size() == 0 || (isExercise(all[0]) && isExercise(all[all.size() - 1])));
+      }
+
+      function isValidWorkout(workout) {
+        return hasExactly(workout, ['id', 'userId', 'name', 'notes', 'exercises', 'updatedAt', 'deleted'])
+          && workout.id == id && isId(id)
+          && workout.updatedAt is int
+          && workout.deleted is bool
+          && isText(workout.name, workout.deleted ? 0 : 1, 60)
+          && isText(workout.notes, 0, 500)
+          && areExercises(workout.exercises);
+      }
+
+      function isLaterEditOfMine() {
+        return isMe(resource.data.userId)
+          && request.resource.data.updatedAt > resource.data.updatedAt;
+      }
+
+      // A save first looks for a later edit, also of a workout that is new.
+      allow get: if signedIn() && (resource == null || isMe(resource.data.userId));
+      allow list: if isMe(resource.data.userId);
+      // A deletion is an update too: it leaves an empty workout marked `deleted`.
+      allow create, update: if isMeAndLive(request.resource.data.userId)
+        && (resource == null || isLaterEditOfMine())
+        && isValidWorkout(request.resource.data);
+    }
+
+    match /workoutLogs/{id} {
+      function isLoggedExercise(exercise) {
+        return hasExactly(exercise, ['id', 'machineId', 'name', 'sets'])
+          && isNamedExercise(exercise)
+          && isListOfAtMost(exercise.sets, 20)
+          && hasExactly(exercise.sets[0], ['reps', 'loadKg', 'durationSec'])
+          && isEffort(exercise.sets[0]);
+      }
+
+      function areLoggedExercises(all) {
+        return isListOfAtMost(all, 30)
+          && (all.size() == 0 || (isLoggedExercise(all[0]) && isLoggedExercise(all[all.size() - 1])));
+      }
+
+      function isValidLog(log) {
+        return hasExactly(log, ['id', 'userId', 'workoutId', 'workoutName', 'startedAt', 'doneAt', 'exercises', 'machineIds'])
+          && log.id == id && isId(id)
+          && isId(log.workoutId)
+          && isText(log.workoutName, 1, 60)
+          && (log.startedAt == null || log.startedAt is int)
+          && log.doneAt is int
+          && isListOfAtMost(log.machineIds, 30)
+          && areLoggedExercises(log.exercises);
+      }
+
+      allow read: if isMe(resource.data.userId);
+      allow create: if isMeAndLive(request.resource.data.userId)
+        && isValidLog(request.resource.data);
+      // A log never changes, but the phone may replay its write or its deletion.
+      allow update: if isMe(resource.data.userId) && request.resource.data == resource.data;
+      allow delete: if signedIn() && (resource == null || isMe(resource.data.userId));
+    }
+
     match /newsItems/{id} {
       allow read: if signedIn();
     }

@@ -11,7 +11,8 @@ import type {NewsItem} from './news/newsItem';
 import type {DeviceToken, Notification} from './push/notification';
 import type {Discount, Referral} from './referrals/referral';
 import type {ClassType} from './schedule/classType';
-import type {Workout, WorkoutLog} from './workouts/workout';
+import type {WorkoutLog} from './workouts/log';
+import type {Workout} from './workouts/workout';
 
 /**
  * Every Firestore collection and what it holds. A document is its model as it
