@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useSaveHomeMachines} from '../hooks/machines/useSaveHomeMachines';
 import {usePush} from '../hooks/notifications/usePush';
 import {useReminders} from '../hooks/reminders/useReminders';
+import {useWorkoutSync} from '../hooks/workouts/useWorkoutSync';
 
 interface BackgroundWorkProps {
   children: ReactNode;
@@ -12,6 +13,7 @@ const BackgroundWork = ({children}: BackgroundWorkProps) => {
   usePush();
   useReminders();
   useSaveHomeMachines();
+  useWorkoutSync();
   return children;
 };
 

@@ -4,6 +4,7 @@ import AccountProvider from '../core/AccountProvider';
 import {useDevice} from '../core/dependencies';
 import MembershipProvider from '../core/MembershipProvider';
 import StaffClubProvider from '../core/StaffClubProvider';
+import WorkoutStoreProvider from '../core/WorkoutStoreProvider';
 import {useSignedInId} from '../hooks/account/useSignedInId';
 import {useConnection} from '../hooks/data/useConnection';
 import {navigationTheme} from '../utils/libraryThemes';
@@ -28,9 +29,11 @@ const Navigation = () => {
   }
   return (
     <AccountProvider key={userId} userId={userId}>
-      <MembershipProvider>
-        <StaffClubProvider>{screens}</StaffClubProvider>
-      </MembershipProvider>
+      <WorkoutStoreProvider>
+        <MembershipProvider>
+          <StaffClubProvider>{screens}</StaffClubProvider>
+        </MembershipProvider>
+      </WorkoutStoreProvider>
     </AccountProvider>
   );
 };
