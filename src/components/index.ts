@@ -54,6 +54,7 @@ export {default as PickerButton} from './fields/PickerButton';
 export {default as SelectField} from './fields/SelectField';
 export {default as SwitchField} from './fields/SwitchField';
 export {default as TextField} from './fields/TextField';
+export {pillStyles} from './fields/pillStyles';
 export {useFormField} from './fields/useFormField';
 
 export {default as BrandFrame} from './frames/BrandFrame';

@@ -1,0 +1,74 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import {useState} from 'react';
+import {
+  Card,
+  FormFrame,
+  showSuccess,
+  Tag,
+  TextField,
+} from '../../../components';
+import {
+  blankWorkout,
+  workoutSchema,
+  workoutValues,
+} from '../../../domain/workouts/form';
+import {useForm} from '../../../hooks/useForm';
+import {useDraft} from '../../../hooks/workouts/useDraft';
+import {
+  useWorkout,
+  useWorkoutActions,
+} from '../../../hooks/workouts/useWorkouts';
+import StorageWarning from '../sync/StorageWarning';
+import ExerciseCards from './ExerciseCards';
+
+/** Give it NEW_WORKOUT as the id to create one. */
+const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
+  const {workoutId} = route.params;
+  const navigation = useNavigation();
+  const saved = useWorkout(workoutId).data;
+  const {saveWorkout} = useWorkoutActions();
+  const [initialValues] = useState(() =>
+    saved ? workoutValues(saved) : blankWorkout(),
+  );
+
+  const form = useForm({
+    schema: workoutSchema,
+    initialValues,
+    async onSubmit(plan) {
+      await saveWorkout(plan);
+      draft.drop();
+      showSuccess('Workout saved');
+      navigation.dispatch(StackActions.popTo('Workout', {workoutId: plan.id}));
+    },
+  });
+  const draft = useDraft(workoutId, form);
+
+  return (
+    <FormFrame
+      title={saved ? 'Edit workout' : 'New workout'}
+      form={form}
+      submitLabel="Save workout"
+      worksOffline
+      onDiscard={draft.drop}>
+      <StorageWarning />
+      <Card>
+        {draft.wasRestored && (
+          <Tag label="Your unsaved draft is back" tone="primary" />
+        )}
+        <TextField
+          name="name"
+          label="Workout name"
+          placeholder="Such as Leg day"
+        />
+        <TextField name="notes" label="Notes (optional)" multiline />
+      </Card>
+      <ExerciseCards />
+    </FormFrame>
+  );
+};
+
+export default EditWorkoutScreen;
