@@ -1,15 +1,19 @@
 import {
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut as firebaseSignOut,
+  updatePassword,
   type User as AuthUser,
 } from 'firebase/auth';
-import type {Credentials} from '../domain/account/calls';
+import type {Credentials, PasswordChange} from '../domain/account/calls';
 import type {Role} from '../domain/account/user';
 import {Refusal} from '../domain/refusal';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
+import {call} from './firebase/call';
 
 export function watchSignedInId(
   {auth}: Backend,
@@ -49,6 +53,45 @@ export async function signedInUser({auth}: Backend): Promise<AuthUser> {
     throw new Refusal('signed-out', 'Sign in again to continue.');
   }
   return auth.currentUser;
+}
+
+/** Proves that the account's owner holds the phone, and renews the sign-in. */
+export async function reauthenticate(
+  backend: Backend,
+  currentPassword: string,
+): Promise<void> {
+  const user = await signedInUser(backend);
+  const credential = EmailAuthProvider.credential(
+    user.email ?? '',
+    currentPassword,
+  );
+  await answered(reauthenticateWithCredential(user, credential)).catch(
+    (refusal: Refusal) => {
+      throw refusal.field === 'password'
+        ? new Refusal(
+            'invalid',
+            'That is not your password.',
+            'currentPassword',
+          )
+        : refusal;
+    },
+  );
+}
+
+export async function changePassword(
+  backend: Backend,
+  {currentPassword, password}: PasswordChange,
+): Promise<void> {
+  await reauthenticate(backend, currentPassword);
+  await answered(updatePassword(await signedInUser(backend), password));
+}
+
+export async function deleteAccount(
+  backend: Backend,
+  currentPassword: string,
+): Promise<void> {
+  await reauthenticate(backend, currentPassword);
+  await call(backend, 'deleteAccount', undefined);
 }
 
 /** Fetches a new ID token only when the present one names another role. */

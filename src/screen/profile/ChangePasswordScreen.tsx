@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  Card,
+  FormFrame,
+  PasswordField,
+  showSuccess,
+  Text,
+} from '../../components';
+import {PASSWORD_HINT, passwordChangeSchema} from '../../domain/account/calls';
+import {useChangePassword} from '../../hooks/profile/useChangePassword';
+import {useForm} from '../../hooks/useForm';
+
+const ChangePasswordScreen = () => {
+  const navigation = useNavigation();
+  const changePassword = useChangePassword();
+  const form = useForm({
+    schema: passwordChangeSchema,
+    initialValues: {currentPassword: '', password: ''},
+    onSubmit: async change => {
+      await changePassword(change);
+      showSuccess('Password changed');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormFrame title="Change password" form={form} submitLabel="Save password">
+      <Card>
+        <Text tone="muted">
+          You stay signed in on this phone. Any other will ask for the new
+          password.
+        </Text>
+        <PasswordField name="currentPassword" label="Current password" />
+        <PasswordField
+          label="New password"
+          hint={PASSWORD_HINT}
+          autoComplete="new-password"
+        />
+      </Card>
+    </FormFrame>
+  );
+};
+
+export default ChangePasswordScreen;
