@@ -1,8 +1,15 @@
 import {useState, type ReactNode} from 'react';
-import {InlineError, ListFrame, Row, SearchBox, Tag} from '../../components';
-import {useUser} from '../../core/account';
+import {
+  InlineError,
+  ListFrame,
+  Row,
+  SearchBox,
+  Tag,
+  Text,
+} from '../../components';
+import {useMembership} from '../../core/account';
+import {clubsMatching} from '../../domain/clubs/club';
 import {todaysHours} from '../../domain/clubs/openingHours';
-import {matchesSearch} from '../../domain/text';
 import {useProfileAndClubs} from '../../hooks/account/useProfileAndClubs';
 import {useUpdateProfile} from '../../hooks/account/useUpdateProfile';
 import {useActiveClubs} from '../../hooks/clubs/useClubs';
@@ -16,15 +23,14 @@ interface HomeClubListProps {
 }
 
 const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
-  const {homeClubId} = useUser();
+  const {user, clubs} = useMembership();
+  const homeClub = clubs.find(({id}) => id === user.homeClubId);
   const {error, refetch} = useProfileAndClubs();
   const update = useUpdateProfile();
   const online = useOnline();
   const now = useNow();
   const [search, setSearch] = useState('');
-  const found = useActiveClubs().filter(({name, city, postcode}) =>
-    matchesSearch(`${name} ${city} ${postcode}`, search),
-  );
+  const found = clubsMatching(useActiveClubs(), search);
 
   return (
     <ListFrame
@@ -33,6 +39,11 @@ const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
       offlineNote="Reconnect to pick a club."
       above={
         <>
+          {homeClub?.active === false && (
+            <Text tone="onHero" centered>
+              {homeClub.name} has closed. Pick another home club to carry on.
+            </Text>
+          )}
           <SearchBox
             label="Name, city or postcode"
             value={search}
@@ -53,7 +64,7 @@ const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
           title={club.name}
           caption={joinFacts(club.city, todaysHours(club, now))}
           status={
-            club.id === homeClubId && <Tag label="Home club" tone="success" />
+            club.id === homeClub?.id && <Tag label="Home club" tone="success" />
           }
           disabled={!online || update.isPending}
           onPress={() =>

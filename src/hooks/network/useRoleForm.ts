@@ -1,0 +1,72 @@
+import {showSuccess, useConfirm, type Question} from '../../components';
+import {useUser} from '../../core/account';
+import type {Person} from '../../domain/desk/person';
+import {roleChangeSchema} from '../../domain/network/calls';
+import {
+  positionOf,
+  stopsCoaching,
+  type Position,
+} from '../../domain/network/team';
+import {useStaffClub} from '../clubs/useStaffClub';
+import {useCall} from '../data/useCall';
+import {useForm} from '../useForm';
+
+/** Null for a change that is simply undone by changing it back. */
+function warningFor(
+  person: Person,
+  next: Position,
+  isSelf: boolean,
+): Pick<Question, 'title' | 'message'> | null {
+  if (stopsCoaching(person, next)) {
+    return {
+      title: `Take ${person.name} off coaching?`,
+      message:
+        'Their upcoming assessments are cancelled, and their upcoming sessions are left without a coach. Everyone booked is told.',
+    };
+  }
+  if (isSelf && next.role !== 'admin') {
+    return {
+      title: 'Stop being an admin?',
+      message: 'Only another admin can give you the role back.',
+    };
+  }
+  if (person.role !== 'admin' && next.role === 'admin') {
+    return {
+      title: `Make ${person.name} an admin?`,
+      message: "They can then change every club and anyone's role, yours too.",
+    };
+  }
+  return null;
+}
+
+/** `close` is not called for an admin who steps down: the screen is gone by then. */
+export function useRoleForm(person: Person, close: () => void) {
+  const isSelf = useUser().id === person.id;
+  const {club} = useStaffClub();
+  const confirm = useConfirm();
+  const setRole = useCall('setRole');
+
+  return useForm({
+    schema: roleChangeSchema,
+    initialValues: {
+      userId: person.id,
+      role: person.role,
+      staffClubId: person.staffClubId ?? club.id,
+    },
+    onSubmit: async change => {
+      const next = positionOf(change.role, change.staffClubId);
+      const warning = warningFor(person, next, isSelf);
+      const sure =
+        !warning ||
+        (await confirm({
+          ...warning,
+          confirmLabel: 'Yes, change role',
+          cancelLabel: 'Not now',
+        }));
+      if (sure) {
+        await setRole.mutateAsync(change, {onSuccess: close});
+        showSuccess('Role saved');
+      }
+    },
+  });
+}
