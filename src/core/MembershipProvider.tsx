@@ -4,6 +4,7 @@ import type {User} from '../domain/account/user';
 import type {Club} from '../domain/clubs/club';
 import {useConfirmedRole} from '../hooks/account/useConfirmedRole';
 import {useProfileAndClubs} from '../hooks/account/useProfileAndClubs';
+import {useLeaveWhenDeleted} from '../hooks/profile/useLeaveWhenDeleted';
 import {MembershipContext} from './account';
 import {StageContext, type Stage} from './stage';
 
@@ -29,6 +30,7 @@ interface MembershipProviderProps {
 const MembershipProvider = ({children}: MembershipProviderProps) => {
   const {user, clubs} = useProfileAndClubs();
   const role = useConfirmedRole(user);
+  const stage = useLeaveWhenDeleted(user) ? 'loading' : stageOf(user, clubs);
   const membership = useMemo(
     () => (user && clubs ? {user, role, clubs} : null),
     [user, role, clubs],
@@ -38,8 +40,11 @@ const MembershipProvider = ({children}: MembershipProviderProps) => {
   if (useIsRestoring()) {
     return null;
   }
+  // An admin's screens need no home club, so they would stay open over the
+  // Club Picker when it closes. A new key starts the screens afresh.
+  const homeClubClosed = stage === 'needsClub' && Boolean(user?.homeClubId);
   return (
-    <StageContext value={stageOf(user, clubs)}>
+    <StageContext key={String(homeClubClosed)} value={stage}>
       <MembershipContext value={membership}>{children}</MembershipContext>
     </StageContext>
   );

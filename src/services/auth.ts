@@ -9,7 +9,7 @@ import {
   type User as AuthUser,
 } from 'firebase/auth';
 import type {Credentials, PasswordChange} from '../domain/account/calls';
-import type {Role} from '../domain/account/user';
+import {ROLES, type Role} from '../domain/account/user';
 import {Refusal} from '../domain/refusal';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
@@ -94,15 +94,15 @@ export async function deleteAccount(
   await call(backend, 'deleteAccount', undefined);
 }
 
-/** Fetches a new ID token only when the present one names another role. */
-export async function tokenHasRole(
+/** The role in the ID token. Fetches a new token only when it is not the expected one. */
+export async function claimedRole(
   backend: Backend,
-  role: Role,
-): Promise<boolean> {
+  expected: Role,
+): Promise<Role> {
   const user = await signedInUser(backend);
-  const claimedRole = async (refresh: boolean) =>
-    (await user.getIdTokenResult(refresh)).claims.role ?? 'member';
-  return (
-    (await claimedRole(false)) === role || (await claimedRole(true)) === role
-  );
+  const readRole = async (refresh: boolean) => {
+    const {claims} = await user.getIdTokenResult(refresh);
+    return ROLES.find(role => role === claims.role) ?? 'member';
+  };
+  return (await readRole(false)) === expected ? expected : readRole(true);
 }
