@@ -10,7 +10,8 @@ import {
 import {bookingOpensAt} from '../../src/domain/booking/policy';
 import {withBookings, type Roster} from '../../src/domain/booking/roster';
 import {settle} from '../../src/domain/booking/sessionChanges';
-import {HOUR, type Instant} from '../../src/domain/time';
+import {clockAt, HOUR, type Instant} from '../../src/domain/time';
+import {clubs} from './clubs';
 import {nth} from './nth';
 import {crowd, everyone, people} from './people';
 import {storeAll} from './storeAll';
@@ -50,6 +51,9 @@ const HABITS = [
   },
 ];
 
+const ABSENCES = [0, 1, 0, 0, 2];
+const MORNING_ABSENCES = [2, 1, 0, 2, 1];
+
 function allowanceOf(user: User, bookings: Booking[]): Allowance {
   const holds = bookings
     .filter(({userId}) => userId === user.id)
@@ -82,16 +86,19 @@ function queueFor(
   ];
 }
 
-/** Now and then the last to book cancels late, or does not come. */
+/** The last to book may cancel late or not come, most of all in the morning. */
 function playOut(booked: Roster, turn: number, now: Instant): Roster {
+  const {startsAt} = booked.session;
+  const isMorning = clockAt(startsAt, clubs.riverside.timeZone) < '12:00';
+  const absences = nth(isMorning ? MORNING_ABSENCES : ABSENCES, turn);
   const holders = booked.bookings.filter(({state}) => state === 'booked');
-  const absent = turn % 3 === 0 ? nth(holders, -1) : undefined;
   const attended = holders
-    .filter(booking => booking !== absent)
+    .slice(0, Math.max(1, holders.length - absences))
     .map((booking): Booking => ({...booking, state: 'attended'}));
+  const absent = holders[attended.length];
   const roster =
     absent && turn % 2 === 0
-      ? cancel(booked, absent.userId, 'member', booked.session.startsAt - HOUR)
+      ? cancel(booked, absent.userId, 'member', startsAt - HOUR)
       : booked;
   return settle(withBookings(roster, attended), now);
 }

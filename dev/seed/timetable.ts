@@ -9,6 +9,7 @@ import {
   MINUTE,
   weekdayOf,
   type Instant,
+  type Weekday,
 } from '../../src/domain/time';
 import {classTypeAt} from './classTypes';
 import {clubs} from './clubs';
@@ -25,6 +26,16 @@ const DAILY_CLASSES = [
   {key: 'stretch', time: '21:00', room: 'Loft', capacity: 18, demand: 0.2},
 ] as const;
 const DAILY_SWING = [0, 0.06, -0.1, 0.1, -0.05];
+/** Gives Insights a pattern. Days ahead fill alike on whichever weekday the seed runs. */
+const PAST_TURNOUT: Record<Weekday, number> = {
+  mon: 1.35,
+  tue: 1.25,
+  wed: 1.1,
+  thu: 1.05,
+  fri: 0.75,
+  sat: 0.85,
+  sun: 0.65,
+};
 const DAYS_AHEAD = 14;
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -50,6 +61,8 @@ function planClub(
   );
 
   return dates.flatMap((date, dateIndex) => {
+    const day = dateIndex - daysBack;
+    const turnout = day < 0 ? PAST_TURNOUT[weekdayOf(date)] : 1;
     const classes = club.openingHours[weekdayOf(date)]
       ? DAILY_CLASSES.slice(0, classesADay)
       : [];
@@ -66,9 +79,11 @@ function planClub(
         startsAt: instantAt(date, time, club.timeZone),
       });
       const takers = Math.round(
-        capacity * (demand + nth(DAILY_SWING, dateIndex + classIndex)),
+        capacity *
+          turnout *
+          (demand + nth(DAILY_SWING, dateIndex + classIndex)),
       );
-      return {session, classType, day: dateIndex - daysBack, takers};
+      return {session, classType, day, takers};
     });
   });
 }
