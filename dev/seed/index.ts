@@ -4,6 +4,7 @@ import {seedAssessments} from './assessments';
 import {seedTimetable} from './bookings';
 import {seedClubs} from './clubs';
 import {seedDeals} from './deals';
+import {seedDesk} from './desk';
 import {seedMachines} from './machines';
 import {seedMessages} from './messages';
 import {seedNews} from './news';
@@ -19,6 +20,7 @@ export async function seed(app: App): Promise<void> {
   await seedTimetable(context.db, context.clock());
   await seedAssessments(context);
   await seedDeals(context);
+  await seedDesk(context);
   await seedMachines(context);
   await seedMessages(context);
   await seedNews(context);
