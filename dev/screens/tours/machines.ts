@@ -74,6 +74,8 @@ async function editAsStaff(phone: Phone) {
   await phone.press('Add machine');
   await phone.shot('machine-new-errors');
   await phone.fill('Name', 'Stair climber');
+  await phone.press('Category');
+  await phone.press('Cardio');
   await phone.fill('Video link (optional)', 'https://youtu.be/stair-climber');
   await phone.press('Preview video');
   await phone.shot('machine-new-youtube');

@@ -47,7 +47,7 @@ const ScanScreen = () => {
       footer={<Button label="Open machine" onPress={openTyped} />}>
       <QrScanner onCode={text => open(text, 'scanned')} />
       {missed === 'scanned' && <InlineError error={NOT_A_LABEL} />}
-      <Card title="Or type its code">
+      <Card title="Or type the code">
         <Input
           label="Machine code"
           hint="It is printed under the QR code."

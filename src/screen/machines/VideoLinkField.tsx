@@ -19,25 +19,27 @@ const VideoLinkField = () => {
   };
 
   return (
-    <Card
-      title="Video"
-      action={{
-        label: 'Preview',
-        spokenLabel: 'Preview video',
-        disabled: url === '',
-        onPress: preview,
-      }}>
-      <TextField
-        name="videoUrl"
-        label="Video link (optional)"
-        hint="A video file plays in the app. A YouTube or Vimeo page opens outside it."
-        placeholder="https://"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+    <>
+      <Card
+        title="Video"
+        action={{
+          label: 'Preview',
+          spokenLabel: 'Preview video',
+          disabled: url === '',
+          onPress: preview,
+        }}>
+        <TextField
+          name="videoUrl"
+          label="Video link (optional)"
+          hint="A video file plays in the app. A YouTube or Vimeo page opens outside it."
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
       {url === previewedUrl && <MachineVideo url={url} />}
-    </Card>
+    </>
   );
 };
 

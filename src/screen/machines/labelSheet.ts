@@ -13,7 +13,7 @@ body { margin: 0; color: ${ink}; font-family: Helvetica, Arial, sans-serif }
 section { display: inline-flex; flex-direction: column; align-items: center; vertical-align: top;
   box-sizing: border-box; width: 60mm; min-height: 84mm; padding: 3mm;
   border: 0.2mm dashed ${outline}; text-align: center; overflow-wrap: anywhere }
-h2 { margin: auto 0; font-size: 13pt }
+h2 { margin: auto 0; font-size: 11.5pt }
 svg { width: 44mm; height: 44mm }
 p { margin: 0.5mm 0; font-size: 8pt; color: ${muted} }
 .club { font-weight: 600; color: ${primary} }
