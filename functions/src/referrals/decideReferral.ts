@@ -1,0 +1,124 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {User} from '../../../src/domain/account/user';
+import {referralChoiceSchema} from '../../../src/domain/referrals/calls';
+import {isNewDecision} from '../../../src/domain/referrals/decision';
+import {discountFor} from '../../../src/domain/referrals/discount';
+import type {Discount, Referral} from '../../../src/domain/referrals/referral';
+import {Refusal} from '../../../src/domain/refusal';
+import {dateAt, formatDate} from '../../../src/domain/time';
+import {requireStaff, requireWorksAt} from '../core/access';
+import type {Services} from '../core/context';
+import {docOf, requireFound} from '../core/documents';
+import type {Handler} from '../core/handler';
+import {parseInput} from '../core/parseInput';
+import {tellAfterCommit} from '../push/tellAfterCommit';
+
+type ClubReferral = Referral & {clubId: string};
+
+async function requireClubReferral(
+  db: Firestore,
+  transaction: Transaction,
+  staff: User,
+  referralId: string,
+): Promise<ClubReferral> {
+  const {clubId, ...referral} = requireFound(
+    await transaction.get(docOf(db, 'referrals', referralId)),
+    'referral',
+  );
+  if (!clubId) {
+    throw new Refusal('not-allowed', 'This friend has no home club yet.');
+  }
+  requireWorksAt(staff, clubId);
+  return {...referral, clubId};
+}
+
+/** Gives the discount earned, or null when the referrer's account is gone. */
+async function confirm(
+  {db, clock}: Services,
+  transaction: Transaction,
+  referral: ClubReferral,
+): Promise<Discount | null> {
+  // Deleting an account takes its allowance before the rest.
+  const [friendsAllowance, referrersAllowance, club] = await Promise.all([
+    transaction.get(docOf(db, 'allowances', referral.refereeId)),
+    transaction.get(docOf(db, 'allowances', referral.referrerId)),
+    transaction.get(docOf(db, 'clubs', referral.clubId)),
+  ]);
+  if (!friendsAllowance.exists) {
+    throw new Refusal(
+      'closed',
+      'This friend has deleted their account, so the referral can only be rejected.',
+    );
+  }
+  const ref = docOf(db, 'referrals', referral.id);
+  if (!referrersAllowance.exists) {
+    transaction.update(ref, {state: 'confirmed'});
+    return null;
+  }
+  const today = dateAt(clock(), requireFound(club, 'club').timeZone);
+  const discount = discountFor(referral, today);
+  transaction.update(ref, {state: 'rewarded'});
+  transaction.create(docOf(db, 'discounts', discount.id), discount);
+  return discount;
+}
+
+function tellReferrer(
+  {push}: Services,
+  {id, userId, pct, expiresAt}: Discount,
+): Promise<void> {
+  return push.send(
+    [userId],
+    `You earned ${pct}% off`,
+    `Your friend has joined. Use your discount at any club's desk by ${formatDate(expiresAt, 'D MMMM YYYY')}.`,
+    {link: {to: 'referral'}, onceKey: `discount-${id}`},
+  );
+}
+
+export const confirmReferral: Handler<'confirmReferral'> = async (
+  context,
+  caller,
+  data,
+) => {
+  const {db} = context;
+  const staff = await requireStaff(context, caller);
+  const {referralId} = parseInput(referralChoiceSchema, data);
+
+  const discount = await db.runTransaction(async transaction => {
+    const referral = await requireClubReferral(
+      db,
+      transaction,
+      staff,
+      referralId,
+    );
+    return isNewDecision(referral, 'confirmed', staff.id)
+      ? confirm(context, transaction, referral)
+      : null;
+  });
+  if (discount) {
+    await tellAfterCommit(context, () => tellReferrer(context, discount));
+  }
+};
+
+export const rejectReferral: Handler<'rejectReferral'> = async (
+  context,
+  caller,
+  data,
+) => {
+  const {db} = context;
+  const staff = await requireStaff(context, caller);
+  const {referralId} = parseInput(referralChoiceSchema, data);
+
+  await db.runTransaction(async transaction => {
+    const referral = await requireClubReferral(
+      db,
+      transaction,
+      staff,
+      referralId,
+    );
+    if (isNewDecision(referral, 'rejected', staff.id)) {
+      transaction.update(docOf(db, 'referrals', referralId), {
+        state: 'rejected',
+      });
+    }
+  });
+};
