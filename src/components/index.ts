@@ -9,6 +9,7 @@ export {default as TextButton} from './basics/TextButton';
 export {default as Touchable} from './basics/Touchable';
 
 export {default as Card} from './content/Card';
+export {default as CopyableCode} from './content/CopyableCode';
 export {default as FactPairs} from './content/FactPairs';
 export {default as HeroCard} from './content/HeroCard';
 export {default as NewsRow} from './content/NewsRow';

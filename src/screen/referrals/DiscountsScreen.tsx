@@ -1,7 +1,14 @@
-import {ScrollFrame} from '../../components';
+import {useNavigation} from '@react-navigation/native';
+import {PeopleFinder} from '../../components';
 
-const DiscountsScreen = () => (
-  <ScrollFrame title="Discounts">{null}</ScrollFrame>
-);
+const DiscountsScreen = () => {
+  const navigation = useNavigation();
+  return (
+    <PeopleFinder
+      title="Discounts"
+      onPick={member => navigation.navigate('MemberDiscounts', {member})}
+    />
+  );
+};
 
 export default DiscountsScreen;

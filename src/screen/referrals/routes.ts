@@ -1,7 +1,9 @@
 import DiscountsScreen from './DiscountsScreen';
+import MemberDiscountsScreen from './MemberDiscountsScreen';
 import PendingReferralsScreen from './PendingReferralsScreen';
 
 export const referralStaffScreens = {
   PendingReferrals: PendingReferralsScreen,
   Discounts: DiscountsScreen,
+  MemberDiscounts: MemberDiscountsScreen,
 };

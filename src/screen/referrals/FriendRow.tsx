@@ -1,0 +1,29 @@
+import {Row, Tag} from '../../components';
+import type {Referral} from '../../domain/referrals/referral';
+import {FORMER_MEMBER, signedUpOn} from './wording';
+
+const TAGS = {
+  pending: {label: 'Waiting to join', tone: 'warning'},
+  confirmed: {label: 'Joined', tone: 'success'},
+  rewarded: {label: 'Rewarded', tone: 'success'},
+  rejected: {label: 'No reward'},
+} as const;
+
+interface FriendRowProps {
+  referral: Referral;
+  timeZone: string;
+}
+
+const FriendRow = ({referral, timeZone}: FriendRowProps) => {
+  const {refereeName, state} = referral;
+  const leftBeforeJoining = state === 'pending' && refereeName === null;
+  return (
+    <Row
+      title={refereeName ?? FORMER_MEMBER}
+      caption={signedUpOn(referral, timeZone)}
+      status={<Tag {...TAGS[leftBeforeJoining ? 'rejected' : state]} />}
+    />
+  );
+};
+
+export default FriendRow;

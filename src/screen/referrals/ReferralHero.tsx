@@ -1,0 +1,60 @@
+import {CopyableCode, HeroCard, Text} from '../../components';
+import {useUser} from '../../core/account';
+import {isAvailableOn} from '../../domain/referrals/discount';
+import {
+  DISCOUNT_VALID_MONTHS,
+  REFERRAL_REWARD_PCT,
+  type Discount,
+  type Referral,
+} from '../../domain/referrals/referral';
+import type {CalendarDate} from '../../domain/time';
+import type {LoadableList} from '../../utils/loadable';
+
+/** "20+" while a page that has not loaded may hold more. */
+function figureOf(items: unknown[] | undefined, mayBeMore: boolean): string {
+  return items ? `${items.length}${mayBeMore ? '+' : ''}` : '–';
+}
+
+interface ReferralHeroProps {
+  friends: LoadableList<Referral>;
+  /** Latest expiry first. */
+  discounts: LoadableList<Discount>;
+  today: CalendarDate;
+}
+
+const ReferralHero = ({friends, discounts, today}: ReferralHeroProps) => {
+  const {referralCode} = useUser();
+  const available = discounts.data?.filter(each => isAvailableOn(each, today));
+  const reachesExpired = discounts.data?.some(
+    ({expiresAt}) => expiresAt < today,
+  );
+
+  return (
+    <HeroCard
+      ring={{
+        figure: `${REFERRAL_REWARD_PCT}%`,
+        caption: 'a friend',
+        progress: 1,
+        tone: 'accent',
+      }}
+      left={{
+        figure: figureOf(friends.data, Boolean(friends.loadMore)),
+        caption: 'Signed up',
+      }}
+      right={{
+        figure: figureOf(
+          available,
+          Boolean(discounts.loadMore) && !reachesExpired,
+        ),
+        caption: 'Ready to use',
+      }}>
+      <Text tone="muted" centered>
+        Each friend who signs up with your code and joins a club earns you a
+        discount, valid for {DISCOUNT_VALID_MONTHS} months.
+      </Text>
+      <CopyableCode code={referralCode} />
+    </HeroCard>
+  );
+};
+
+export default ReferralHero;
