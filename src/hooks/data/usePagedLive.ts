@@ -9,12 +9,13 @@ const PAGE_SIZE = 20;
 /** A live list that grows by a page as its end comes into view. */
 export function usePagedLive<Item>(
   firstItems: (count: number) => Live<Item[]>,
+  pageSize = PAGE_SIZE,
 ): LoadableList<Item> {
-  const firstPage = firstItems(PAGE_SIZE);
+  const firstPage = firstItems(pageSize);
   const list = hashKey(firstPage.key);
   const [reached, setReached] = useState<{list: string; items: Item[]}>();
   const earlier = reached?.list === list ? reached.items : undefined;
-  const count = (earlier?.length ?? 0) + PAGE_SIZE;
+  const count = (earlier?.length ?? 0) + pageSize;
 
   // Only the first page is kept on the phone.
   const page = useLive(
