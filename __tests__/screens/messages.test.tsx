@@ -61,3 +61,13 @@ test("a sent message follows each club's own state and reply", async () => {
   expect(screen.getByLabelText('Riverside: Answered')).toBeVisible();
   expect(screen.getByLabelText('Old Town: Sent')).toBeVisible();
 });
+
+test('a long sent message unfolds in full', async () => {
+  await givenMessage(member, {body: `${'More towels. '.repeat(30)}Thanks!`});
+  await launchApp(member);
+  await openSection('Contact a club');
+
+  await press('Show all of Towels');
+
+  expect(await see(/Thanks!$/)).toBeVisible();
+});

@@ -114,6 +114,18 @@ describe('the invitation', () => {
     );
   });
 
+  test('does not return when news push is turned off in Profile', async () => {
+    await launchApp(await givenMember({pushOptIn: true}));
+    await openSection('Profile');
+    await press('Club news');
+    await screen.findByRole('switch', {name: 'Club news', checked: false});
+
+    await openSection('Home');
+
+    await see('Next bookings');
+    expect(screen.queryByText('Be the first to know')).toBeNull();
+  });
+
   test('does not return on another phone', async () => {
     await launchApp(await givenMember({pushOptInAnswered: true}));
 

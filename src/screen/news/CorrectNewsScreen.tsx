@@ -1,6 +1,7 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {
   Button,
+  Card,
   FormFrame,
   InlineError,
   showSuccess,
@@ -64,14 +65,16 @@ const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
       form={form}
       submitLabel={form.values.sendPush ? 'Save and notify' : 'Save'}>
       <NewsFields clubId={item.clubId} canPush={canStillPush(item)} />
-      <InlineError error={remove.error} />
-      <Button
-        label="Remove news"
-        look="destructive"
-        pending={remove.isPending}
-        disabled={!online}
-        onPress={askToRemove}
-      />
+      <Card>
+        <InlineError error={remove.error} />
+        <Button
+          label="Remove news"
+          look="destructive"
+          pending={remove.isPending}
+          disabled={!online}
+          onPress={askToRemove}
+        />
+      </Card>
     </FormFrame>
   );
 };

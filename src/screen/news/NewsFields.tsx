@@ -1,4 +1,4 @@
-import {Card, SwitchField, Text, TextField} from '../../components';
+import {Card, SwitchField, TextField} from '../../components';
 import {useClub} from '../../hooks/clubs/useClubs';
 
 interface NewsFieldsProps {
@@ -12,22 +12,26 @@ const NewsFields = ({clubId, canPush}: NewsFieldsProps) => {
     <>
       <Card>
         <TextField name="title" label="Title" />
-        <TextField name="body" label="Text" multiline />
+        <TextField
+          name="body"
+          label="Text"
+          hint={
+            canPush
+              ? undefined
+              : `Members of ${name} are not notified a second time.`
+          }
+          multiline
+        />
       </Card>
-      <Card>
-        {canPush ? (
+      {canPush && (
+        <Card>
           <SwitchField
             name="sendPush"
             label="Send a notification"
             caption={`Goes once to each member and follower of ${name} who has news notifications on.`}
           />
-        ) : (
-          <Text variant="caption" tone="muted">
-            A correction shows in the feed at once. Members are not notified a
-            second time.
-          </Text>
-        )}
-      </Card>
+        </Card>
+      )}
     </>
   );
 };
