@@ -127,3 +127,16 @@ test('after a cold start offline, the booking shows and cannot be cancelled', as
 
   expect(await control('Cancel assessment')).toBeDisabled();
 });
+
+test('results are not saved on the phone', async () => {
+  await givenAssessed({coach, member});
+  const phone = await openAssessments();
+  await see('Latest result');
+
+  const bookedSince = await givenSlot({coach, member});
+  await phone.hasSaved(bookedSince.id);
+
+  expect([...phone.device.storage.items.values()].join()).not.toContain(
+    'weightKg',
+  );
+});

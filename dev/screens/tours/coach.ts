@@ -24,10 +24,10 @@ async function enterResult(phone: Phone): Promise<void> {
   await phone.press(/Result due/);
   await phone.shot('coach-slot-due');
   await phone.press('Enter result');
-  await phone.fill('Weight (kg)', '825');
   await phone.press('Add a score');
   await phone.shot('coach-result-tests');
   await phone.press('Plank');
+  await phone.fill('Weight (kg)', '825');
   await phone.press('Save result');
   await phone.see('Enter the value.');
   await phone.shot('coach-result-errors');

@@ -53,11 +53,28 @@ const OpenSlotsScreen = () => {
   const chosen = slots.data?.find(({id}) => id === chosenId);
   // The listener reports this very booking a moment before the reply does.
   const holdsAnother = Boolean(held) && !isPending;
+  // The footer outlasts the last slot, to say that someone else took it.
+  const hasChoice = Boolean(slots.data?.length) || chosenId !== undefined;
 
   const onSuccess = () => {
     showSuccess('Assessment booked');
     navigation.goBack();
   };
+
+  const footer = (
+    <>
+      <InlineError error={error} />
+      <Text aria-live="polite" variant="caption" tone="muted" centered>
+        {holdsAnother ? ONE_AT_A_TIME : choiceText(held ?? chosen, timeZone)}
+      </Text>
+      <Button
+        label="Book"
+        pending={isPending}
+        disabled={!online || !chosen || holdsAnother}
+        onPress={() => chosen && mutate({slotId: chosen.id}, {onSuccess})}
+      />
+    </>
+  );
 
   return (
     <ListFrame
@@ -86,22 +103,7 @@ const OpenSlotsScreen = () => {
           onChoose={setChosenId}
         />
       )}
-      footer={
-        <>
-          <InlineError error={error} />
-          <Text aria-live="polite" variant="caption" tone="muted" centered>
-            {holdsAnother
-              ? ONE_AT_A_TIME
-              : choiceText(held ?? chosen, timeZone)}
-          </Text>
-          <Button
-            label="Book"
-            pending={isPending}
-            disabled={!online || !chosen || holdsAnother}
-            onPress={() => chosen && mutate({slotId: chosen.id}, {onSuccess})}
-          />
-        </>
-      }
+      footer={hasChoice && footer}
     />
   );
 };

@@ -32,6 +32,8 @@ const WeightTrendCard = ({results}: WeightTrendCardProps) => {
     .map(({assessedAt, weightKg}) => ({date: new Date(assessedAt), weightKg}))
     .reverse();
   const weights = points.map(({weightKg}) => weightKg);
+  // Assessments are unevenly spaced, so dates between the ends could collide.
+  const isEnd = (index: number) => index === 0 || index === points.length - 1;
 
   return (
     <Card title="Weight trend">
@@ -50,7 +52,12 @@ const WeightTrendCard = ({results}: WeightTrendCardProps) => {
           max: Math.max(...weights) + HEADROOM_KG,
           nice: true,
         }}
-        formatXLabel={date => formatInstant(Number(date), timeZone, 'MMM YYYY')}
+        labelStrategy="show"
+        formatXLabel={(date, index) =>
+          isEnd(index)
+            ? formatInstant(Number(date), timeZone, 'D MMM YYYY')
+            : ''
+        }
         formatYLabel={weightKg => `${weightKg} kg`}
         theme={{
           background: palette.card,
