@@ -1,4 +1,5 @@
 import {spreadProfile} from '../../../functions/src/account/spreadProfile';
+import {givenSlot, storedSlot} from '../../support/assessments';
 import {givenClub} from '../../support/clubs';
 import {givenCoach, givenMember} from '../../support/people';
 import {server, store, stored} from '../../support/server';
@@ -59,4 +60,13 @@ test("a pending referral follows the friend's home club", async () => {
   await editProfile(friend, {homeClubId: club.id});
 
   expect(await stored('referrals', friend.id)).toMatchObject({clubId: club.id});
+});
+
+test("a coach's changed name shows on their future slots", async () => {
+  const coach = await givenCoach();
+  const slot = await givenSlot({coach});
+
+  await editProfile(coach, {firstName: 'Nour'});
+
+  expect(await storedSlot(slot)).toMatchObject({coachName: 'Nour'});
 });

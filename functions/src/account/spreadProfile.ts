@@ -3,6 +3,7 @@ import {searchKeysOf} from '../../../src/domain/account/searchKeys';
 import {fullName, shortName, type User} from '../../../src/domain/account/user';
 import {withCurrentName} from '../../../src/domain/booking/roster';
 import {editSession} from '../../../src/domain/booking/sessionChanges';
+import {renameCoachOnSlots} from '../assessments/renameCoachOnSlots';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf} from '../core/documents';
 
@@ -97,5 +98,6 @@ export async function spreadProfile(
   const user = await refreshCopies(context.db, after.id);
   if (user && fullName(before) !== fullName(after)) {
     await renameOnUpcomingClasses(context, user);
+    await renameCoachOnSlots(context, user);
   }
 }
