@@ -1,3 +1,4 @@
+import {givenSlot, storedSlot} from '../../support/assessments';
 import {givenClub, givenHomeClub} from '../../support/clubs';
 import {
   givenAdmin,
@@ -7,7 +8,7 @@ import {
 } from '../../support/people';
 import {allStored, server, stored} from '../../support/server';
 import {givenSession, inDays} from '../../support/sessions';
-import {NON_ADMINS, publishSlot} from '../../support/team';
+import {NON_ADMINS} from '../../support/team';
 
 async function setRole(admin, person, role, club = givenHomeClub()) {
   const staffClubId = (await club).id;
@@ -116,12 +117,12 @@ describe('admins', () => {
 describe('a coach', () => {
   test('who stops coaching has future slots cancelled, and the member is told', async () => {
     const [coach, member] = await Promise.all([givenCoach(), givenMember()]);
-    const slot = await publishSlot(coach);
+    const slot = await givenSlot({coach});
     await member.call('bookAssessment', {slotId: slot.id});
 
     await setRole(await givenAdmin(), coach, 'staff');
 
-    expect((await stored('assessmentSlots', slot.id)).state).toBe('cancelled');
+    expect((await storedSlot(slot)).state).toBe('cancelled');
     expect(member.pushes()).toMatchObject([
       {title: 'Your assessment is cancelled'},
     ]);
@@ -129,20 +130,20 @@ describe('a coach', () => {
 
   test('who moves to another club has future slots cancelled', async () => {
     const coach = await givenCoach();
-    const slot = await publishSlot(coach);
+    const slot = await givenSlot({coach});
 
     await setRole(await givenAdmin(), coach, 'coach', await givenClub());
 
-    expect((await stored('assessmentSlots', slot.id)).state).toBe('cancelled');
+    expect((await storedSlot(slot)).state).toBe('cancelled');
   });
 
   test('whose role is saved unchanged keeps their slots', async () => {
     const coach = await givenCoach();
-    const slot = await publishSlot(coach);
+    const slot = await givenSlot({coach});
 
     await setRole(await givenAdmin(), coach, 'coach');
 
-    expect((await stored('assessmentSlots', slot.id)).state).toBe('open');
+    expect((await storedSlot(slot)).state).toBe('open');
   });
 
   test('who stops coaching comes off future sessions, but not past ones', async () => {

@@ -1,10 +1,11 @@
 import {newId} from '../../../src/domain/ids';
-import {MINUTE} from '../../../src/domain/time';
+import {HOUR, MINUTE} from '../../../src/domain/time';
+import {givenSlot, storedSlot} from '../../support/assessments';
 import {givenClub, givenHomeClub} from '../../support/clubs';
-import {givenAdmin, givenCoach, givenMember} from '../../support/people';
+import {givenAdmin, givenMember, givenMembers} from '../../support/people';
 import {allStored, now, stored} from '../../support/server';
-import {givenSession} from '../../support/sessions';
-import {NON_ADMINS, publishSlot} from '../../support/team';
+import {bookInTurn, givenSession, inDays} from '../../support/sessions';
+import {NON_ADMINS} from '../../support/team';
 
 async function addClub(details = {}, by = givenAdmin) {
   const club = {
@@ -131,12 +132,30 @@ describe('deactivating a club', () => {
     expect(member.pushes()).toHaveLength(1);
   });
 
-  test('cancels its future assessment slots', async () => {
-    const slot = await publishSlot(await givenCoach());
+  test('frees the allowances of regulars who share many classes', async () => {
+    const members = await givenMembers(10);
+    const sessions = await Promise.all(
+      Array.from({length: 20}, (_, n) =>
+        givenSession({startsAt: inDays(1) + n * HOUR}),
+      ),
+    );
+    for (const [n, session] of sessions.entries()) {
+      const regulars = [0, 1, 2].map(step => members[(n + step) % 10]);
+      await bookInTurn(regulars, session);
+    }
 
     await editRiverside({active: false});
 
-    expect((await stored('assessmentSlots', slot.id)).state).toBe('cancelled');
+    const allowances = await allStored('allowances');
+    expect(allowances.flatMap(({holds}) => holds)).toEqual([]);
+  });
+
+  test('cancels its future assessment slots', async () => {
+    const slot = await givenSlot();
+
+    await editRiverside({active: false});
+
+    expect((await storedSlot(slot)).state).toBe('cancelled');
   });
 
   test('lets a class that has started finish', async () => {

@@ -4,6 +4,7 @@ import type {Club} from '../../../src/domain/clubs/club';
 import {clubSchema} from '../../../src/domain/clubs/clubSchema';
 import {Refusal} from '../../../src/domain/refusal';
 import {cancelFutureSlots} from '../assessments/cancelFutureSlots';
+import type {RosterChange} from '../booking/commitChanges';
 import {requireAdmin} from '../core/access';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf} from '../core/documents';
@@ -72,16 +73,25 @@ async function requireNothingPublished(
   }
 }
 
+const cancelUnlessStarted: RosterChange = {
+  others: 'everyone',
+  apply: (roster, now) =>
+    now < roster.session.startsAt ? cancelSession(roster, now) : roster,
+};
+
 async function cancelAllToCome(context: Context, clubId: string) {
   const {db, rosters} = context;
-  const soonestFirst = dataOf(await unsettledSessions(db, clubId).get()).sort(
+  const sessions = dataOf(await unsettledSessions(db, clubId).get()).sort(
     (a, b) => a.startsAt - b.startsAt,
   );
-  await rosters.changeEach(soonestFirst, {
-    others: 'everyone',
-    apply: (roster, now) =>
-      now < roster.session.startsAt ? cancelSession(roster, now) : roster,
-  });
+  const booked = sessions.filter(({bookedCount}) => bookedCount > 0);
+  const empty = sessions.filter(({bookedCount}) => bookedCount === 0);
+
+  // One at a time: they share members, whose allowances each would lock.
+  for (const {id} of booked) {
+    await rosters.change(id, cancelUnlessStarted);
+  }
+  await rosters.changeEach(empty, cancelUnlessStarted);
   await cancelFutureSlots(context, {clubId});
 }
 
