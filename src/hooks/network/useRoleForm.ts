@@ -16,18 +16,23 @@ function warningFor(
   person: Person,
   next: Position,
   isSelf: boolean,
-): Pick<Question, 'title' | 'message'> | null {
+): Pick<Question, 'title' | 'message' | 'destructive'> | null {
   if (stopsCoaching(person, next)) {
     return {
-      title: `Take ${person.name} off coaching?`,
+      title:
+        next.role === 'coach'
+          ? `Move ${person.name} to another club?`
+          : `Take ${person.name} off coaching?`,
       message:
         'Their upcoming assessments are cancelled, and their upcoming sessions are left without a coach. Everyone booked is told.',
+      destructive: true,
     };
   }
   if (isSelf && next.role !== 'admin') {
     return {
       title: 'Stop being an admin?',
       message: 'Only another admin can give you the role back.',
+      destructive: true,
     };
   }
   if (person.role !== 'admin' && next.role === 'admin') {

@@ -31,14 +31,19 @@ const CONSEQUENCES: Consequence[] = [
     id: 'cancelled',
     icon: 'calendar-remove-outline',
     title: 'Cancelled',
-    caption:
-      "Your upcoming classes and assessment. To end a paid membership, ask at your club's desk.",
+    caption: 'Your upcoming classes and assessment.',
   },
   {
     id: 'kept',
     icon: 'incognito',
     title: 'Kept without your name',
     caption: 'Past bookings, referrals and messages to clubs.',
+  },
+  {
+    id: 'unaffected',
+    icon: 'credit-card-outline',
+    title: 'Not affected',
+    caption: "Your paid membership. To end it, ask at your club's desk.",
   },
 ];
 

@@ -4,17 +4,8 @@ import type {DayHours} from '../../domain/clubs/club';
 import {USUAL_HOURS} from '../../domain/clubs/openingHours';
 import type {Weekday} from '../../domain/time';
 import {space} from '../../utils/spacing';
+import {shortWeekdayName, WEEKDAY_NAMES} from '../../utils/weekdayNames';
 import TimeButton from './TimeButton';
-
-const DAY_NAMES: Record<Weekday, string> = {
-  mon: 'Monday',
-  tue: 'Tuesday',
-  wed: 'Wednesday',
-  thu: 'Thursday',
-  fri: 'Friday',
-  sat: 'Saturday',
-  sun: 'Sunday',
-};
 
 interface DayHoursRowProps {
   day: Weekday;
@@ -23,13 +14,13 @@ interface DayHoursRowProps {
 }
 
 const DayHoursRow = ({day, hours, onChange}: DayHoursRowProps) => {
-  const name = DAY_NAMES[day];
+  const name = WEEKDAY_NAMES[day];
   return (
     <View style={styles.row}>
       <View style={styles.day}>
         <Chip
           role="checkbox"
-          label={name.slice(0, 3)}
+          label={shortWeekdayName(day)}
           checked={hours !== null}
           onPress={() => onChange(hours ? null : USUAL_HOURS)}
         />

@@ -52,7 +52,7 @@ export default TimeButton;
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: 76,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     borderWidth: 1.5,

@@ -16,7 +16,7 @@ const NotificationsCard = () => {
     <Card title="Notifications">
       <SwitchRow
         label="Club news"
-        caption="From your home club and the clubs you follow."
+        caption="From your home and followed clubs."
         value={user.pushOptIn}
         disabled={!online}
         onChange={pushOptIn => update.mutate({pushOptIn})}
@@ -24,7 +24,7 @@ const NotificationsCard = () => {
       <InlineError error={update.error} />
       <SwitchRow
         label="Class reminders"
-        caption="On this phone, before each class you have booked."
+        caption="On this phone, before a booked class."
         value={reminders.enabled}
         onChange={reminders.setEnabled}
       />
