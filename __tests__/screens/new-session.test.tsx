@@ -93,7 +93,9 @@ describe('when the room is taken', () => {
   });
 
   test('the clash is shown before anything is saved', async () => {
-    expect(await see(/Cycle 45 has Studio 1 on .* at 18:00/)).toBeOnTheScreen();
+    expect(
+      await see(/Studio 1 is taken by Cycle 45 on .* at 18:00/),
+    ).toBeOnTheScreen();
     expect(await allStored('sessions')).toHaveLength(1);
   });
 

@@ -18,18 +18,19 @@ export interface SeriesScope {
 /** How far along its weekly repeat a change to a session reaches. */
 export function useSeriesScope(session: Session): SeriesScope {
   const backend = useBackend();
-  const [scope, onChoose] = useState<Scope>('one');
+  const [chosen, onChoose] = useState<Scope>('one');
   const repeats = session.seriesId !== null;
   const {data: count} = useQuery({
     queryKey: ['laterSessions', session.id],
     queryFn: () => countLaterSessions(backend, session),
     enabled: repeats,
   });
+  const hasChoice = repeats && count !== 0;
 
   return {
-    scope,
+    scope: hasChoice ? chosen : 'one',
     onChoose,
-    hasChoice: repeats && count !== 0,
+    hasChoice,
     laterText:
       count === undefined
         ? 'all later sessions'

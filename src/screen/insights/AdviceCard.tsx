@@ -35,7 +35,7 @@ const AdviceCard = ({
             />
           }
           title={slot.className}
-          caption={`Over ${slot.sessions} sessions`}
+          caption={`Last ${slot.sessions} sessions`}
           status={<Tag label={reasonFor(slot)} tone={tone} />}
         />
       )}

@@ -32,5 +32,5 @@ export default MeasureCard;
 
 const styles = StyleSheet.create({
   measures: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  measure: {flexGrow: 1, minWidth: '45%'},
+  measure: {flexGrow: 1, flexBasis: '45%'},
 });

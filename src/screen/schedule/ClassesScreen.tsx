@@ -12,6 +12,7 @@ import {
   TextButton,
 } from '../../components';
 import type {ClassType} from '../../domain/schedule/classType';
+import {countOf} from '../../domain/text';
 import {useStaffClub} from '../../hooks/clubs/useStaffClub';
 import {useOnline} from '../../hooks/data/useOnline';
 import {useClassActions} from '../../hooks/schedule/useClassActions';
@@ -66,6 +67,9 @@ const ClassesScreen = () => {
       title="Classes"
       trailing={<ClubSelector {...staffClub} />}
       above={<Tabs labels={TABS} selected={tab} onSelect={setTab} />}
+      heading={
+        shown?.length ? countOf(shown.length, 'class', 'classes') : undefined
+      }
       source={{...classes, data: shown}}
       empty={EMPTY_STATES[tab]}
       renderItem={classType => (

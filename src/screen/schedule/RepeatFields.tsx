@@ -1,15 +1,13 @@
-import {StyleSheet, View} from 'react-native';
-import {Chip, DateTimeField, Labelled, useFormField} from '../../components';
+import {ChipGroup, DateTimeField, useFormField} from '../../components';
 import {lastPlannableDate, MAX_WEEKS_AHEAD} from '../../domain/schedule/plan';
-import {
-  dateAt,
-  WEEKDAYS,
-  type CalendarDate,
-  type Weekday,
-} from '../../domain/time';
+import {dateAt, WEEKDAYS, type CalendarDate} from '../../domain/time';
 import {useNow} from '../../hooks/useNow';
-import {space} from '../../utils/spacing';
 import {shortWeekdayName} from '../../utils/weekdayNames';
+
+const WEEKDAY_OPTIONS = WEEKDAYS.map(weekday => ({
+  value: weekday,
+  label: shortWeekdayName(weekday),
+}));
 
 interface RepeatFieldsProps {
   from: CalendarDate;
@@ -18,33 +16,18 @@ interface RepeatFieldsProps {
 
 const RepeatFields = ({from, timeZone}: RepeatFieldsProps) => {
   const today = dateAt(useNow(), timeZone);
-  const {value: chosen, setValue} = useFormField<Weekday[]>('weekdays');
+  const {value: chosen, setValue} = useFormField<string[]>('weekdays');
   const repeats = chosen.length > 0;
-
-  const toggle = (weekday: Weekday) =>
-    setValue(
-      chosen.includes(weekday)
-        ? chosen.filter(other => other !== weekday)
-        : [...chosen, weekday],
-    );
 
   return (
     <>
-      <Labelled
+      <ChipGroup
         label="Repeat weekly on"
-        hint={repeats ? undefined : 'Choose none for a single session.'}>
-        <View style={styles.weekdays}>
-          {WEEKDAYS.map(weekday => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={shortWeekdayName(weekday)}
-              checked={chosen.includes(weekday)}
-              onPress={() => toggle(weekday)}
-            />
-          ))}
-        </View>
-      </Labelled>
+        hint={repeats ? undefined : 'Choose none for a single session.'}
+        options={WEEKDAY_OPTIONS}
+        chosen={chosen}
+        onChange={setValue}
+      />
       {repeats && (
         <DateTimeField
           name="until"
@@ -61,7 +44,3 @@ const RepeatFields = ({from, timeZone}: RepeatFieldsProps) => {
 };
 
 export default RepeatFields;
-
-const styles = StyleSheet.create({
-  weekdays: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-});

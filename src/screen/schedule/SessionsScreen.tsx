@@ -12,7 +12,7 @@ import StaffSessionRow from './StaffSessionRow';
 
 const WEEKS_BACK = 4;
 
-/** The day is a route param, so that an editor can return to the day it saved. */
+/** The day is a route param, so that adding a session can lead to its day. */
 const SessionsScreen = ({
   route,
 }: StaticScreenProps<{date: CalendarDate} | undefined>) => {

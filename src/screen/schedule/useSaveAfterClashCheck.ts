@@ -1,25 +1,7 @@
 import {useConfirm} from '../../components';
 import type {SaveOutcome} from '../../domain/schedule/calls';
-import type {Clash} from '../../domain/schedule/clashes';
 import {countOf} from '../../domain/text';
-import {dayAndClockAt} from '../../domain/time';
-
-const MOST_LISTED = 3;
-
-function describe(clash: Clash, timeZone: string): string {
-  const shared = [clash.room, clash.coachName].filter(Boolean).join(' and ');
-  return `${clash.className} has ${shared} on ${dayAndClockAt(clash.startsAt, timeZone)}.`;
-}
-
-function listOf(clashes: Clash[], timeZone: string): string {
-  const lines = clashes
-    .slice(0, MOST_LISTED)
-    .map(clash => describe(clash, timeZone));
-  if (clashes.length > MOST_LISTED) {
-    lines.push(`And ${clashes.length - MOST_LISTED} more.`);
-  }
-  return lines.join('\n\n');
-}
+import {wordClashes} from './clashWording';
 
 /** Shows any clashes and asks before saving. Resolves to whether it saved. */
 export function useSaveAfterClashCheck(timeZone: string) {
@@ -32,7 +14,7 @@ export function useSaveAfterClashCheck(timeZone: string) {
     }
     const sure = await confirm({
       title: `${countOf(clashes.length, 'clash', 'clashes')} on the timetable`,
-      message: listOf(clashes, timeZone),
+      message: wordClashes(clashes, timeZone),
       confirmLabel: 'Save anyway',
       cancelLabel: 'Keep editing',
     });
