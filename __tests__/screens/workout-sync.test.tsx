@@ -2,6 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {openSection, press, see, seeNo} from '../support/actions';
 import {launchApp} from '../support/app';
 import {givenMember} from '../support/people';
+import {leaveApp, returnToApp} from '../support/scanning';
 import {allStored, server, store, stored} from '../support/server';
 import {
   givenOpenWorkout,
@@ -213,6 +214,22 @@ describe("the phone's storage", () => {
 
     await seeNo(/couldn't store your latest changes/);
     expect(await storedName(workout)).toBe('Heavy legs');
+  });
+
+  test('a failed write is made good on return to the app', async () => {
+    const {member, phone} = await givenOpenWorkout();
+    const {storage} = phone.device;
+    phone.setOnline(false);
+    storage.failWrites();
+    await renameWorkout('Heavy legs');
+    leaveApp();
+
+    storage.failWrites(false);
+    returnToApp();
+
+    await waitFor(() =>
+      expect(storage.items.get(queueKeyOf(member))).toContain('Heavy legs'),
+    );
   });
 
   test('when it is damaged, the app opens and syncs what can be read', async () => {

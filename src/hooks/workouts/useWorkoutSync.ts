@@ -1,9 +1,10 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {focusManager, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
 import {useWorkoutStore} from '../../core/WorkoutStoreProvider';
 import {DAY} from '../../domain/time';
+import {flushWorkoutStore} from '../../services/workouts/phoneStore';
 import {liveWorkouts, rememberSynced} from '../../services/workouts/queries';
 import {startReplay} from '../../services/workouts/replay';
 import {sendEdit} from '../../services/workouts/sendEdit';
@@ -15,7 +16,7 @@ export function useWorkoutSync(): void {
   const backend = useBackend();
   const client = useQueryClient();
   const {userId} = useAccount();
-  const {queue} = useWorkoutStore();
+  const store = useWorkoutStore();
   const online = useOnline();
 
   useEffect(() => {
@@ -25,9 +26,15 @@ export function useWorkoutSync(): void {
     const workouts = liveQueryOptions(liveWorkouts(backend, userId));
     client.prefetchQuery({...workouts, staleTime: DAY});
     return startReplay({
-      queue,
+      queue: store.queue,
       send: edit => sendEdit(backend, edit),
       onSynced: edit => rememberSynced(client, edit),
     });
-  }, [backend, client, online, queue, userId]);
+  }, [backend, client, online, store, userId]);
+
+  // Leaving the app may be the last chance; on return, space may have been freed.
+  useEffect(
+    () => focusManager.subscribe(() => flushWorkoutStore(store)),
+    [store],
+  );
 }

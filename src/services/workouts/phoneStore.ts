@@ -1,7 +1,7 @@
 /** What the phone holds of an account's workouts that the server does not. */
 import {array, boolean, number, object, string, type Schema} from 'yup';
 import type {Edit} from '../../domain/workouts/edits';
-import type {Draft} from '../../domain/workouts/form';
+import {effortSchema, type Draft} from '../../domain/workouts/form';
 import type {WorkoutLog} from '../../domain/workouts/log';
 import type {Run} from '../../domain/workouts/run';
 import type {Workout} from '../../domain/workouts/workout';
@@ -69,6 +69,11 @@ const draftShape: Schema<Draft> = object({
   }).defined(),
 });
 
+const runSet = object({...typedEffort, doneAt: figure.nullable()}).test(
+  'a ticked set holds numbers',
+  set => set.doneAt === null || effortSchema.isValidSync(set),
+);
+
 const runShape: Schema<Run> = object({
   id: text,
   workoutId: text,
@@ -79,9 +84,7 @@ const runShape: Schema<Run> = object({
       ...exercise,
       restSec: figure,
       measures: array(oneOf('reps', 'loadKg', 'durationSec')).defined(),
-      sets: array(
-        object({...typedEffort, doneAt: figure.nullable()}),
-      ).defined(),
+      sets: array(runSet).defined(),
     }),
   ).defined(),
   rest: object({startsAt: figure, endsAt: figure}).nullable().defined(),
@@ -114,4 +117,9 @@ export async function openWorkoutStore(
     open('workout-runs', [runShape]),
   ]);
   return {queue, drafts, runs};
+}
+
+/** Has another go at any read or write of the phone's storage that failed. */
+export function flushWorkoutStore({queue, drafts, runs}: WorkoutStore): void {
+  [queue, drafts, runs].forEach(list => list.flush());
 }

@@ -2,6 +2,7 @@ import {InlineError} from '../../../components';
 import {useWorkoutStore} from '../../../core/WorkoutStoreProvider';
 import {Refusal} from '../../../domain/refusal';
 import {useIsAtRisk} from '../../../hooks/workouts/useStored';
+import {flushWorkoutStore} from '../../../services/workouts/phoneStore';
 
 const NOT_STORED = new Refusal(
   'unexpected',
@@ -9,12 +10,13 @@ const NOT_STORED = new Refusal(
 );
 
 const StorageWarning = () => {
-  const {queue, drafts, runs} = useWorkoutStore();
+  const store = useWorkoutStore();
+  const {queue, drafts, runs} = store;
   const risks = [useIsAtRisk(queue), useIsAtRisk(drafts), useIsAtRisk(runs)];
   return (
     <InlineError
       error={risks.includes(true) ? NOT_STORED : null}
-      onRetry={() => [queue, drafts, runs].forEach(list => list.flush())}
+      onRetry={() => flushWorkoutStore(store)}
     />
   );
 };
