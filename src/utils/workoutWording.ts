@@ -43,11 +43,11 @@ function equalSetsSummary(count: number, set: Effort): string {
   return `${count} × ${effortFacts(set, String(set.reps ?? ''))}`;
 }
 
-/** "4 × 10 · 82.5 kg · rest 90 s". */
+/** "4 × 10 · 82.5 kg · rest 90 s". The rest wraps as one piece. */
 export function exerciseSummary(exercise: Exercise): string {
   return joinFacts(
     equalSetsSummary(exercise.sets, exercise),
-    exercise.restSec > 0 && `rest ${exercise.restSec} s`,
+    exercise.restSec > 0 && `rest\u00a0${exercise.restSec}\u00a0s`,
   );
 }
 

@@ -14,6 +14,10 @@ async function buildAFirstWorkout(phone: Phone): Promise<void> {
   await phone.press('Chest press');
   await phone.fill('Reps, exercise 1', '10');
   await phone.fill('Load (kg), exercise 1', '32,5');
+  await phone.page.reload();
+  await phone.openSection('Workouts');
+  await phone.press(/Draft/);
+  await phone.shot('workout-draft');
   await phone.setOffline(true);
   await phone.press('Save workout');
   await phone.see('Waiting to sync');

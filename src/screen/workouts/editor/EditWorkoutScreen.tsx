@@ -64,9 +64,11 @@ const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
           label="Workout name"
           placeholder="Such as Leg day"
         />
-        <TextField name="notes" label="Notes (optional)" multiline />
       </Card>
       <ExerciseCards />
+      <Card>
+        <TextField name="notes" label="Notes (optional)" multiline />
+      </Card>
     </FormFrame>
   );
 };

@@ -29,7 +29,8 @@ const WorkoutList = ({above, recentLogs}: WorkoutListProps) => {
   const {timeZone} = useHomeClub();
   const workouts = useWorkouts();
   const edits = useQueuedEdits();
-  const isFull = (workouts.data?.length ?? 0) >= WORKOUT_LIMITS.workouts;
+  const count = workouts.data?.length ?? 0;
+  const isFull = count >= WORKOUT_LIMITS.workouts;
 
   const renderWorkout = ({id, name, exercises}: Workout) => {
     const last = recentLogs.find(log => log.workoutId === id);
@@ -74,12 +75,12 @@ const WorkoutList = ({above, recentLogs}: WorkoutListProps) => {
           <UnfinishedCard />
         </>
       }
-      heading="Ready to go"
+      heading={count > 0 ? countOf(count, 'workout') : undefined}
       source={workouts}
       empty={{
         icon: 'dumbbell',
         title: 'Create your first workout',
-        hint: 'Plan your exercises here, or scan a machine and add it.',
+        hint: 'Tap New workout, or scan a machine to add it.',
       }}
       renderItem={renderWorkout}
       footer={footer}

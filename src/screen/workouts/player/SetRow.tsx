@@ -68,7 +68,7 @@ const SetRow = ({
           onPress={done ? onUntick : onTick}
           style={styles.tick}>
           <Icon
-            name={done ? 'check-circle' : 'check-circle-outline'}
+            name={done ? 'check-circle' : 'circle-outline'}
             tone={done ? 'success' : 'outline'}
             size={34}
           />
