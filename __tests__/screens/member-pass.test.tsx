@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {passCodeOf} from '../../src/domain/desk/pass';
 import {MINUTE} from '../../src/domain/time';
 import {qrPath} from '../../src/utils/qrPath';
@@ -6,6 +6,7 @@ import {openSection, press, see} from '../support/actions';
 import {launchApp} from '../support/app';
 import {givenDeskFor} from '../support/desk';
 import {givenMember, givenMembers, givenStaff} from '../support/people';
+import {scan} from '../support/scanning';
 import {now} from '../support/server';
 import {bookInTurn, givenSession} from '../support/sessions';
 
@@ -41,27 +42,26 @@ describe("a member's pass", () => {
 });
 
 describe('scanning from a booking list', () => {
-  let session, member, camera;
+  let session, member, phone;
 
-  const scan = code => act(() => camera.show(code));
-  const scanPassOf = ({id}) => scan(passCodeOf(id));
+  const scanPassOf = ({id}, options) => scan(phone, passCodeOf(id), options);
 
   beforeEach(async () => {
     session = await givenSession({capacity: 2, startsAt: now() + 20 * MINUTE});
     member = await givenMember();
-    camera = (await launchApp(await givenStaff())).device.camera;
+    phone = await launchApp(await givenStaff());
+    phone.device.camera.setPermission('granted');
     await openSection('Staff console');
     await press(/Cycle 45/);
     await press('Scan passes');
-    await press('Allow camera');
-    await screen.findByLabelText('Camera preview');
   });
 
   test('checks in one pass after another, with no tap between', async () => {
-    const queue = await givenMembers(2);
-    await bookInTurn(queue, session);
+    const [first, second] = await givenMembers(2);
+    await bookInTurn([first, second], session);
 
-    queue.forEach(scanPassOf);
+    await scanPassOf(first);
+    await scanPassOf(second);
 
     await see('Member No1');
     await see('Member No2');
@@ -71,7 +71,7 @@ describe('scanning from a booking list', () => {
   test('takes a pass held up for ten frames as one scan', async () => {
     await member.book(session);
 
-    Array(10).fill(member).forEach(scanPassOf);
+    await scanPassOf(member, {frames: 10});
 
     await see('Checked in');
     expect(screen.getAllByText('Lena Martin')).toHaveLength(1);
@@ -81,13 +81,13 @@ describe('scanning from a booking list', () => {
     const colleague = await givenDeskFor(session);
     await colleague.addWalkIn(member);
 
-    scanPassOf(member);
+    await scanPassOf(member);
 
     expect(await see('Already in')).toBeVisible();
   });
 
   test('names a member who is not booked, and grants nothing', async () => {
-    scanPassOf(member);
+    await scanPassOf(member);
 
     await see('Not booked');
     expect(await see('Lena Martin')).toBeVisible();
@@ -95,7 +95,7 @@ describe('scanning from a booking list', () => {
   });
 
   test('adds a member who is not booked, when staff say so', async () => {
-    scanPassOf(member);
+    await scanPassOf(member);
 
     await press('Add Lena Martin');
 
@@ -105,7 +105,7 @@ describe('scanning from a booking list', () => {
 
   test('does not add anyone beyond the capacity', async () => {
     await bookInTurn(await givenMembers(2), session);
-    scanPassOf(member);
+    await scanPassOf(member);
 
     await press('Add Lena Martin');
 
@@ -114,10 +114,10 @@ describe('scanning from a booking list', () => {
 
   test('goes on after a code that is not a pass', async () => {
     await member.book(session);
-    scan('M-LYO-12');
+    await scan(phone, 'M-LYO-12');
     await see(/not a member pass/);
 
-    scanPassOf(member);
+    await scanPassOf(member);
 
     expect(await see('Checked in')).toBeVisible();
   });
