@@ -30,13 +30,12 @@ async function openHelene() {
   return phone;
 }
 
-async function bookTheSession() {
+async function pickTheSession() {
   await press('Book a class');
   await press(
     new RegExp(formatInstant(session.startsAt, 'Europe/Paris', 'dddd D MMMM')),
   );
   await press(/Cycle 45/);
-  await press('Yes, book');
 }
 
 test('a phone number, as a caller says it, finds the member', async () => {
@@ -54,10 +53,21 @@ test('a search without a match says what else to try', async () => {
 test('staff book a class for the member', async () => {
   await openHelene();
 
-  await bookTheSession();
+  await pickTheSession();
+  await press('Yes, book');
 
   await control('Cancel Cycle 45');
   expect(await helene.bookingOf(session)).toMatchObject({state: 'booked'});
+});
+
+test('picking a class that they already hold opens its booking list', async () => {
+  await helene.book(session);
+  await openHelene();
+  await control('Cancel Cycle 45');
+
+  await pickTheSession();
+
+  expect(await control('Cancel for Hélène Lefèvre')).toBeVisible();
 });
 
 test('staff cancel for the member, after a question', async () => {
@@ -86,7 +96,8 @@ describe("the member's booking at another club", () => {
   });
 
   test('still stops an overlapping booking, inline', async () => {
-    await bookTheSession();
+    await pickTheSession();
+    await press('Yes, book');
 
     expect(await see(/overlaps a booking for Stretch/)).toBeVisible();
   });

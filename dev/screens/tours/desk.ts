@@ -25,6 +25,11 @@ async function firstExpected({page}: Phone): Promise<string> {
   return String(await button.getAttribute('aria-label')).replace(prefix, '');
 }
 
+async function letToastPass(phone: Phone, name: string): Promise<void> {
+  await phone.see(name);
+  await phone.page.getByRole('button', {name}).waitFor({state: 'hidden'});
+}
+
 async function scan(phone: Phone, code: string): Promise<void> {
   await phone.fill('Simulated QR code', code);
   await phone.page.keyboard.press('Enter');
@@ -60,7 +65,7 @@ async function checkPeopleIn(phone: Phone): Promise<void> {
   await phone.see('Old Town');
   await phone.shot('walk-in');
   await phone.press(new RegExp(WALK_IN));
-  await phone.press(`${WALK_IN} is checked in`);
+  await letToastPass(phone, `${WALK_IN} is checked in`);
 }
 
 async function scanPasses(phone: Phone): Promise<void> {
@@ -98,7 +103,7 @@ async function bookForACaller(phone: Phone): Promise<void> {
   await phone.press(/Lunch HIIT/);
   await phone.shot('book-for-member-question');
   await phone.press('Yes, book');
-  await phone.press(`${CALLER} is booked`);
+  await letToastPass(phone, `${CALLER} is booked`);
   await phone.press('Back');
 }
 

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {MAX_PEOPLE_FOUND, type Person} from '../../domain/desk/person';
+import {countOf} from '../../domain/text';
 import {usePeopleSearch} from '../../hooks/desk/usePeopleSearch';
 import type {LoadableList} from '../../utils/loadable';
 import SearchBox from '../controls/SearchBox';
@@ -20,6 +21,11 @@ const NOBODY_FOUND: EmptyStateProps = {
   title: 'Nobody matches your search',
   hint: 'Check the spelling, or try their e-mail address or whole phone number.',
 };
+
+function matchesText(count: number): string {
+  const matches = countOf(count, 'match', 'matches');
+  return count === MAX_PEOPLE_FOUND ? `First ${matches}` : matches;
+}
 
 interface Listing {
   heading?: string;
@@ -49,10 +55,7 @@ const PeopleFinder = ({
   const found = usePeopleSearch(search);
   const isBlank = search.trim() === '';
   const results: Listing = {
-    heading:
-      found.data?.length === MAX_PEOPLE_FOUND
-        ? `First ${MAX_PEOPLE_FOUND} matches`
-        : undefined,
+    heading: found.data?.length ? matchesText(found.data.length) : undefined,
     source: found,
     empty: isBlank ? NOTHING_TYPED : NOBODY_FOUND,
   };

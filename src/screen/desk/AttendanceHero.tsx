@@ -8,9 +8,12 @@ import {durationText} from '../../utils/bookingWording';
 import {foreignZoneName} from '../../utils/dateWording';
 import {joinFacts} from '../../utils/joinFacts';
 
+/** The ring has no room for "120/200". */
+const LARGEST_WHOLE_SHOWN = 99;
+
 function share(part: number, whole: number, caption: string) {
   return {
-    figure: `${part}/${whole}`,
+    figure: whole > LARGEST_WHOLE_SHOWN ? String(part) : `${part}/${whole}`,
     caption,
     progress: whole === 0 ? 0 : part / whole,
   };

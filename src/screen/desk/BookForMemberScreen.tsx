@@ -68,6 +68,23 @@ const BookForMemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
     }
   };
 
+  const renderSession = (session: Session) => {
+    const booking = held.find(({sessionId}) => sessionId === session.id);
+    return (
+      <SessionRow
+        session={session}
+        booking={booking ?? null}
+        timeZone={timeZone}
+        now={now}
+        onOpen={sessionId =>
+          booking
+            ? navigation.navigate('BookingList', {sessionId})
+            : book(session)
+        }
+      />
+    );
+  };
+
   return (
     <ListFrame
       title={`Book for ${person.name}`}
@@ -94,15 +111,7 @@ const BookForMemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
         title: 'No classes left to book on this day',
         hint: 'Try another day.',
       }}
-      renderItem={session => (
-        <SessionRow
-          session={session}
-          booking={held.find(({sessionId}) => sessionId === session.id) ?? null}
-          timeZone={timeZone}
-          now={now}
-          onOpen={() => book(session)}
-        />
-      )}
+      renderItem={renderSession}
       footer={
         isPending ? (
           <ActivityIndicator aria-label="Booking" />

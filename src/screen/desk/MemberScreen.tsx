@@ -36,7 +36,7 @@ const MemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
       empty={{
         icon: 'calendar-blank-outline',
         title: 'No upcoming bookings here',
-        hint: 'Book a class for them and it will show up in their app too.',
+        hint: 'A class that you book shows in their app too.',
       }}
       renderItem={booking => (
         <BookingRow

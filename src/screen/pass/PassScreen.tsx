@@ -38,7 +38,7 @@ const PassScreen = () => {
           width={Math.min(WIDEST_CODE, width - MARGINS)}
         />
         <Text tone="muted" centered>
-          Show this at the desk of any club to check in to your class.
+          Show this at the desk to check in.
         </Text>
       </Card>
     </ScrollFrame>
