@@ -9,6 +9,10 @@ export function parseInput<Input>(schema: Schema<Input>, data: unknown): Input {
     if (ValidationError.isError(error)) {
       throw new Refusal('invalid', error.message, error.path || null);
     }
+    // yup throws a TypeError for an object that it cannot turn into text.
+    if (error instanceof TypeError) {
+      throw new Refusal('invalid', 'That request could not be read.');
+    }
     throw error;
   }
 }
