@@ -41,6 +41,10 @@ async function manageDeals(phone: Phone): Promise<void> {
   await phone.press('Back');
   await phone.press('Ended');
   await phone.shot('deals-ended');
+  await phone.press('Remove 10% off meal plans');
+  await phone.press('Yes, remove');
+  await phone.see('No ended deals');
+  await phone.shot('deals-ended-empty');
   await phone.press('Add a deal');
   await phone.press('Save deal');
   await phone.see('Choose a partner.');

@@ -1,12 +1,12 @@
-import {useUser} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
 import type {Deal} from '../../domain/deals/deal';
 import {earliestToday, isOnOffer} from '../../domain/deals/onOffer';
 import type {Instant} from '../../domain/time';
 import {liveMemberDeals} from '../../services/deals';
 import type {LoadableList} from '../../utils/loadable';
-import {useActiveClubs, useHomeClub} from '../clubs/useClubs';
+import {useHomeClub} from '../clubs/useClubs';
 import {usePagedLive} from '../data/usePagedLive';
+import {useFollowedClubs} from '../profile/useFollowedClubs';
 
 /** Large, since the category filter and the saved copy know only what is loaded. */
 const PAGE_SIZE = 100;
@@ -14,11 +14,8 @@ const PAGE_SIZE = 100;
 /** The deals that the member can use now, soonest to end first. */
 export function useDeals(now: Instant): LoadableList<Deal> {
   const backend = useBackend();
-  const {followedClubIds} = useUser();
   const homeClub = useHomeClub();
-  const followed = useActiveClubs().filter(
-    ({id}) => id !== homeClub.id && followedClubIds.includes(id),
-  );
+  const {followed} = useFollowedClubs();
   const clubs = [homeClub, ...followed];
   const clubIds = clubs.map(({id}) => id);
 
