@@ -45,10 +45,7 @@ async function confirm(
     transaction.get(docOf(db, 'clubs', referral.clubId)),
   ]);
   if (!friendsAllowance.exists) {
-    throw new Refusal(
-      'closed',
-      'This friend has deleted their account, so the referral can only be rejected.',
-    );
+    throw new Refusal('closed', 'This friend has deleted their account.');
   }
   const ref = docOf(db, 'referrals', referral.id);
   if (!referrersAllowance.exists) {

@@ -15,7 +15,7 @@ export type PendingPage = InferType<typeof pendingPageSchema>;
 
 /** With what the desk recognises the friend by, which the referrer never sees. */
 export interface PendingReferral extends Referral {
-  /** Null once that account is deleted. */
+  /** Null if that account has just been deleted. */
   friend: {name: string; email: string} | null;
 }
 

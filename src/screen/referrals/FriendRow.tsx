@@ -14,16 +14,12 @@ interface FriendRowProps {
   timeZone: string;
 }
 
-const FriendRow = ({referral, timeZone}: FriendRowProps) => {
-  const {refereeName, state} = referral;
-  const leftBeforeJoining = state === 'pending' && refereeName === null;
-  return (
-    <Row
-      title={refereeName ?? FORMER_MEMBER}
-      caption={signedUpOn(referral, timeZone)}
-      status={<Tag {...TAGS[leftBeforeJoining ? 'rejected' : state]} />}
-    />
-  );
-};
+const FriendRow = ({referral, timeZone}: FriendRowProps) => (
+  <Row
+    title={referral.refereeName ?? FORMER_MEMBER}
+    caption={signedUpOn(referral, timeZone)}
+    status={<Tag {...TAGS[referral.state]} />}
+  />
+);
 
 export default FriendRow;

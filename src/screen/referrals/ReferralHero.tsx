@@ -33,24 +33,23 @@ const ReferralHero = ({friends, discounts, today}: ReferralHeroProps) => {
     <HeroCard
       ring={{
         figure: `${REFERRAL_REWARD_PCT}%`,
-        caption: 'a friend',
+        caption: 'off',
         progress: 1,
-        tone: 'accent',
       }}
       left={{
         figure: figureOf(friends.data, Boolean(friends.loadMore)),
-        caption: 'Signed up',
+        caption: 'Referred',
       }}
       right={{
         figure: figureOf(
           available,
           Boolean(discounts.loadMore) && !reachesExpired,
         ),
-        caption: 'Ready to use',
+        caption: 'To use',
       }}>
       <Text tone="muted" centered>
-        Each friend who signs up with your code and joins a club earns you a
-        discount, valid for {DISCOUNT_VALID_MONTHS} months.
+        Earn a discount, valid for {DISCOUNT_VALID_MONTHS} months, for each
+        friend who joins with your code.
       </Text>
       <CopyableCode code={referralCode} />
     </HeroCard>

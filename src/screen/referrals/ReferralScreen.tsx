@@ -32,7 +32,7 @@ const ReferralScreen = () => {
       empty={{
         icon: 'account-heart-outline',
         title: 'Nobody has used your code yet',
-        hint: 'Share it, and friends show here as soon as they sign up.',
+        hint: 'Share it, and friends who sign up show here.',
       }}
       renderItem={referral => (
         <FriendRow referral={referral} timeZone={timeZone} />
