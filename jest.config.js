@@ -2,6 +2,9 @@ const {availableParallelism} = require('node:os');
 
 const support = '<rootDir>/__tests__/support/jest';
 
+const checkEveryQuery =
+  '<rootDir>/__tests__/support/indexes/checkEveryQuery.js';
+
 // These publish ES modules, Flow or JSX, and leave compiling to the app.
 const uncompiledPackages = [
   'react-native',
@@ -13,6 +16,8 @@ const uncompiledPackages = [
 module.exports = {
   // Each worker has its own emulators, which need a core too.
   maxWorkers: Math.min(3, Math.max(1, Math.floor(availableParallelism() / 2))),
+  // Each screen test leaves a whole app's modules behind in its worker.
+  workerIdleMemoryLimit: '1GB',
   globalSetup: `${support}/globalSetup.ts`,
   globalTeardown: `${support}/globalTeardown.ts`,
   testTimeout: 90_000,
@@ -41,6 +46,7 @@ module.exports = {
         `${support}/compileAhead.js`,
         `${support}/testingLibrary.js`,
         `${support}/failOnConsole.js`,
+        checkEveryQuery,
       ],
     },
     {
@@ -48,6 +54,7 @@ module.exports = {
       // In a project of their own, these tests set off no triggers.
       globals: {TEST_PROJECT_ID: 'demo-spotwell-handlers'},
       testEnvironment: 'node',
+      setupFilesAfterEnv: [checkEveryQuery],
       setupFiles: [`${support}/freshConnections.js`],
       testMatch: [
         '<rootDir>/__tests__/{functions,rules}/**/*.test.ts',
