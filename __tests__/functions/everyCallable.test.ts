@@ -1,5 +1,5 @@
 import {sampleCalls} from '../../dev/sampleCalls';
-import {toCallable} from '../../functions/src/core/toCallable';
+import {createApi} from '../../functions/src/api';
 import {handlers} from '../../functions/src/handlers';
 import {
   givenAdmin,
@@ -20,15 +20,15 @@ const ODD_VALUES = [undefined, null, '', -1, true, [], [null], [[]], [{}]];
 const PATHS = ['users/someone', '../users', '.', '__name__'];
 
 /** The refusal's code. Any other error, which a client sees as `internal`, fails the test. */
-async function outcomeOf(name, auth, data) {
+async function outcomeOf(name, auth, input) {
   try {
-    await toCallable(server, handlers[name]).run({auth, data});
+    await createApi(server).run({auth, data: {name, input}});
     return 'done';
   } catch (error) {
     if (error.details?.code) {
       return error.details.code;
     }
-    throw new Error(`${name} crashed on ${JSON.stringify(data)}`, {
+    throw new Error(`${name} crashed on ${JSON.stringify(input)}`, {
       cause: error,
     });
   }
@@ -47,6 +47,15 @@ test.each(Object.keys(handlers))(
     expect(await outcomeOf(name, undefined, sampleCalls[name].input)).toBe(
       'signed-out',
     );
+  },
+);
+
+test.each([undefined, 'bookSauna', 'constructor'])(
+  'a call named %s is refused',
+  async name => {
+    const {id} = await givenMember();
+
+    expect(await outcomeOf(name, {uid: id, token: {}}, {})).toBe('invalid');
   },
 );
 

@@ -23,7 +23,7 @@ function loseReplies() {
   const send = global.fetch;
   jest.spyOn(global, 'fetch').mockImplementation(async (url, options) => {
     const response = await send(url, options);
-    if (String(url).includes('/api-')) {
+    if (String(url).endsWith('/api')) {
       throw new TypeError('Network request failed');
     }
     return response;

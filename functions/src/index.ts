@@ -8,20 +8,15 @@ import * as functionsV1 from 'firebase-functions/v1';
 import type {User} from '../../src/domain/account/user';
 import {cleanUpDeletedAccount} from './account/deleteAccount';
 import {spreadProfile} from './account/spreadProfile';
+import {createApi} from './api';
 import {createContext} from './core/context';
-import {RUNTIME, toCallable} from './core/toCallable';
-import {handlers} from './handlers';
+import {RUNTIME} from './core/runtime';
 import {pushNews} from './news/pushNews';
 import {sweep} from './sweep/sweep';
 
 const context = createContext(initializeApp());
 
-export const api = Object.fromEntries(
-  Object.entries(handlers).map(([name, handler]) => [
-    name,
-    toCallable(context, handler),
-  ]),
-);
+export const api = createApi(context);
 
 export const profileChanged = onDocumentUpdated(
   {...RUNTIME, document: 'users/{userId}', retry: true},

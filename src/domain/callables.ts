@@ -30,7 +30,8 @@ export type CallName = keyof Calls;
 export type CallInput<Name extends CallName> = Parameters<Calls[Name]>[0];
 export type CallOutput<Name extends CallName> = ReturnType<Calls[Name]>;
 
-/** The callables are exported as the group `api`, which prefixes their names. */
-export function deployedName(name: CallName): string {
-  return `api-${name}`;
+/** What the one deployed callable, `api`, takes. */
+export interface CallRequest<Name extends CallName> {
+  name: Name;
+  input: CallInput<Name>;
 }

@@ -21,7 +21,7 @@ async function confirmAReferral(phone: Phone): Promise<void> {
   await phone.see(/Invited by Lena/);
   await phone.shot('referrals-pending');
 
-  await phone.page.route('**/api-confirmReferral', route => route.abort());
+  await phone.page.route('**/api', route => route.abort());
   await phone.press('Confirm');
   await phone.shot('referrals-question');
   await phone.press('Yes, confirm');

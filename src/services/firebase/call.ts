@@ -1,9 +1,9 @@
 import {httpsCallable} from 'firebase/functions';
 import {
-  deployedName,
   type CallInput,
   type CallName,
   type CallOutput,
+  type CallRequest,
 } from '../../domain/callables';
 import {SECOND} from '../../domain/time';
 import type {Backend} from './backend';
@@ -17,14 +17,12 @@ export function call<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
 ): Promise<CallOutput<Name>> {
-  const send = httpsCallable<CallInput<Name>, CallOutput<Name>>(
+  const send = httpsCallable<CallRequest<Name>, CallOutput<Name>>(
     functions,
-    deployedName(name),
-    {
-      timeout: TIMEOUT_MS,
-    },
+    'api',
+    {timeout: TIMEOUT_MS},
   );
-  return send(input).then(
+  return send({name, input}).then(
     result => result.data,
     failure => Promise.reject(toRefusal(failure)),
   );
