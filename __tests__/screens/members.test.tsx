@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {formatInstant} from '../../src/domain/time';
 import {control, fill, openSection, press, see} from '../support/actions';
 import {launchApp} from '../support/app';
@@ -109,4 +110,13 @@ test('offline, booking for the member is disabled', async () => {
   phone.setOnline(false);
 
   expect(await control('Book a class')).toBeDisabled();
+});
+
+test('the search box takes focus', async () => {
+  await lookUp('');
+
+  expect(screen.getByLabelText('Name, phone or e-mail')).toHaveProp(
+    'autoFocus',
+    true,
+  );
 });

@@ -13,7 +13,7 @@ const caller = {
 const message = {id: copyIdOf('unread-1', 0)};
 
 export const deskCalls = {
-  findPeople: {by, input: {search: 'lena martin'}},
+  findPeople: {by, input: {clubId, search: 'lena martin'}},
   bookForMember: {by, input: caller},
   cancelForMember: {by, input: caller},
   addWalkIn: {by, input: walkIn},

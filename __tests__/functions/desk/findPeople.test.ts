@@ -1,10 +1,7 @@
 import {givenClub} from '../../support/clubs';
-import {
-  givenMember,
-  givenMembers,
-  givenStaff,
-  justDemoted,
-} from '../../support/people';
+import {OUTSIDERS} from '../../support/outsiders';
+import {givenMember, givenMembers, givenStaff} from '../../support/people';
+import {store, stored} from '../../support/server';
 
 let staff, helene;
 
@@ -18,8 +15,8 @@ beforeEach(async () => {
   });
 });
 
-async function namesFound(search, by = staff) {
-  const people = await by.call('findPeople', {search});
+async function namesFound(search, by = staff, clubId = staff.staffClubId) {
+  const people = await by.call('findPeople', {clubId, search});
   return people.map(({name}) => name);
 }
 
@@ -43,11 +40,28 @@ test.each(['zoe', '+', '...', '@', "'", '../users', '😀'])(
 test("another club's staff find a member who visits them", async () => {
   const host = await givenStaff({club: await givenClub()});
 
-  expect(await namesFound('helene', host)).toEqual(['Hélène Lefèvre']);
+  expect(await namesFound('helene', host, host.staffClubId)).toEqual([
+    'Hélène Lefèvre',
+  ]);
+});
+
+test("lists the club's own members before visitors, each once", async () => {
+  await givenMember({
+    firstName: 'Anne',
+    lastName: 'Lefèvre',
+    club: await givenClub(),
+  });
+
+  expect(await namesFound('lefevre')).toEqual([
+    'Hélène Lefèvre',
+    'Anne Lefèvre',
+  ]);
 });
 
 test('gives contact details, and nothing else of the profile', async () => {
-  expect(await staff.call('findPeople', {search: 'helene'})).toEqual([
+  const input = {clubId: staff.staffClubId, search: 'helene'};
+
+  expect(await staff.call('findPeople', input)).toEqual([
     {
       id: helene.id,
       name: 'Hélène Lefèvre',
@@ -70,12 +84,27 @@ describe('among 45 people of one first name', () => {
   test('a full name picks out the one', async () => {
     expect(await namesFound('member no45')).toEqual(['Member No45']);
   });
+
+  test("another club's desk finds its own member of that name first", async () => {
+    const club = await givenClub();
+    const host = await givenStaff({club});
+    // Firestore returns ids in order, so a search of the network stops short of this one.
+    await store('users', {
+      ...(await stored('users', helene.id)),
+      id: 'z'.repeat(30),
+      firstName: 'Member',
+      lastName: 'Zola',
+      searchKeys: ['member'],
+      homeClubId: club.id,
+    });
+
+    const [first] = await namesFound('member', host, club.id);
+
+    expect(first).toBe('Member Zola');
+  });
 });
 
-test.each([
-  ['a member', () => givenMember()],
-  ['a just-demoted staff member', () => justDemoted(staff)],
-])('refuses %s', async (_, givenOutsider) => {
+test.each(OUTSIDERS)('refuses %s', async (_, givenOutsider) => {
   await expect(
     namesFound('helene', await givenOutsider()),
   ).rejects.toMatchObject({code: 'not-allowed'});

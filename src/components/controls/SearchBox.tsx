@@ -9,9 +9,10 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange(text: string): void;
+  autoFocus?: boolean;
 }
 
-const SearchBox = ({label, value, onChange}: SearchBoxProps) => {
+const SearchBox = ({label, value, onChange, autoFocus}: SearchBoxProps) => {
   const palette = usePalette();
   return (
     <View
@@ -27,6 +28,7 @@ const SearchBox = ({label, value, onChange}: SearchBoxProps) => {
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -35,7 +35,7 @@ interface Listing {
 
 interface PeopleFinderProps extends FrameOptions {
   onPick(person: Person): void;
-  /** Who is listed until something is typed. */
+  /** Who is listed until something is typed. Without it, the keyboard opens at once. */
   beforeSearch?: Listing;
   /** A Tag for the end of a person's row. */
   renderStatus?(person: Person): ReactNode;
@@ -75,6 +75,7 @@ const PeopleFinder = ({
           label="Name, phone or e-mail"
           value={search}
           onChange={setSearch}
+          autoFocus={!beforeSearch}
         />
       }
       renderItem={person => (

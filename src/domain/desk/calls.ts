@@ -9,6 +9,7 @@ import type {Person} from './person';
 const MAX_SEARCH_LENGTH = 300;
 
 export const peopleSearchSchema = object({
+  clubId: idField(),
   search: lineField(MAX_SEARCH_LENGTH).required(
     'Enter a name, phone number or e-mail address.',
   ),

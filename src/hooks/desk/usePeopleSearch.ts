@@ -5,12 +5,14 @@ import {useBackend} from '../../core/dependencies';
 import type {Person} from '../../domain/desk/person';
 import {call} from '../../services/firebase/call';
 import type {LoadableList} from '../../utils/loadable';
+import {useStaffClub} from '../clubs/useStaffClub';
 
 const TYPING_PAUSE_MS = 250;
 
 /** Asks the server once typing pauses, and again on return to the screen. */
 export function usePeopleSearch(typed: string): LoadableList<Person> {
   const backend = useBackend();
+  const clubId = useStaffClub().club.id;
   const search = typed.trim();
   const [pausedOn, setPausedOn] = useState(search);
 
@@ -20,8 +22,9 @@ export function usePeopleSearch(typed: string): LoadableList<Person> {
   }, [search]);
 
   return useQuery({
-    queryKey: ['people', search],
-    queryFn: () => (search ? call(backend, 'findPeople', {search}) : []),
+    queryKey: ['people', clubId, search],
+    queryFn: () =>
+      search ? call(backend, 'findPeople', {clubId, search}) : [],
     initialData: search ? undefined : [],
     enabled: useIsFocused() && search === pausedOn,
   });
