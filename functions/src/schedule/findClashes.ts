@@ -1,6 +1,11 @@
 import type {Firestore} from 'firebase-admin/firestore';
+import {MAX_SLOT_MINUTES} from '../../../src/domain/assessments/calls';
 import type {Session} from '../../../src/domain/booking/session';
-import {clashesOf, type Clash} from '../../../src/domain/schedule/clashes';
+import {
+  clashesOf,
+  slotClashesOf,
+  type Clash,
+} from '../../../src/domain/schedule/clashes';
 import {MAX_DURATION_MIN} from '../../../src/domain/schedule/classType';
 import {MINUTE} from '../../../src/domain/time';
 import {collectionOf, dataOf} from '../core/documents';
@@ -20,13 +25,30 @@ function readOverlapping(
     .then(dataOf);
 }
 
+async function findSlotClashes(
+  db: Firestore,
+  session: Session,
+): Promise<Clash[]> {
+  const {coachId, startsAt, endsAt} = session;
+  if (coachId === null) {
+    return [];
+  }
+  const nearby = await collectionOf(db, 'assessmentSlots')
+    .where('coachId', '==', coachId)
+    .where('startsAt', '>', startsAt - MAX_SLOT_MINUTES * MINUTE)
+    .where('startsAt', '<', endsAt)
+    .get();
+  return slotClashesOf(session, dataOf(nearby));
+}
+
 /** A query for each session reads far less than the months that a series spans. */
 export async function findClashes(
   db: Firestore,
   planned: Session[],
 ): Promise<Clash[]> {
-  const overlapping = await Promise.all(
-    planned.map(session => readOverlapping(db, session)),
-  );
-  return clashesOf(planned, overlapping.flat());
+  const [overlapping, slotClashes] = await Promise.all([
+    Promise.all(planned.map(session => readOverlapping(db, session))),
+    Promise.all(planned.map(session => findSlotClashes(db, session))),
+  ]);
+  return [...clashesOf(planned, overlapping.flat()), ...slotClashes.flat()];
 }

@@ -11,6 +11,7 @@ import {
 
 export const MAX_SCORES = 12;
 export const MAX_SLOTS_IN_RUN = 16;
+export const MAX_SLOT_MINUTES = 120;
 
 export const slotChoiceSchema = object({slotId: idField()});
 export type SlotChoice = InferType<typeof slotChoiceSchema>;
@@ -20,7 +21,9 @@ export const slotRunSchema = object({
   runId: idField().max(64, 'Use an id of at most 64 characters.'),
   date: dateField.required('Choose a date.'),
   time: clockField.required('Choose a time.'),
-  durationMin: wholeNumberField(10, 120).required('Enter the minutes.'),
+  durationMin: wholeNumberField(10, MAX_SLOT_MINUTES).required(
+    'Enter the minutes.',
+  ),
   breakMin: wholeNumberField(0, 60).required('Enter the minutes, or 0.'),
   count: wholeNumberField(1, MAX_SLOTS_IN_RUN).required('Enter how many.'),
 });

@@ -1,10 +1,13 @@
+import {periodOf, type AssessmentSlot} from '../assessments/assessment';
+import {isOpenOrBooked} from '../assessments/coachRules';
 import type {Session} from '../booking/session';
 import {fold} from '../text';
 import {overlaps, type Instant} from '../time';
 
-/** Another session at the same time. `room` and `coachName` are what is shared. */
+/** Something else at the same time. `room` and `coachName` are what is shared. */
 export interface Clash {
-  className: string;
+  /** Null for an assessment slot. */
+  className: string | null;
   startsAt: Instant;
   room: string | null;
   coachName: string | null;
@@ -35,4 +38,20 @@ export function clashesOf(planned: Session[], stored: Session[]): Clash[] {
       .filter(other => other.id !== session.id && overlaps(session, other))
       .flatMap(other => clashBetween(session, other) ?? []),
   );
+}
+
+/** Which of its coach's assessment slots a session would clash with. */
+export function slotClashesOf(
+  session: Session,
+  slots: AssessmentSlot[],
+): Clash[] {
+  return slots
+    .filter(isOpenOrBooked)
+    .filter(slot => overlaps(session, periodOf(slot)))
+    .map(({startsAt, coachName}) => ({
+      className: null,
+      startsAt,
+      room: null,
+      coachName,
+    }));
 }

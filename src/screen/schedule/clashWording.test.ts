@@ -28,3 +28,11 @@ test('each cause has its own sentence', () => {
     'Loft and Noor are taken by Boxing on Mon 1 Mar at 18:00.',
   ]);
 });
+
+test('an assessment slot is named with its coach', () => {
+  const slot = {...yoga, className: null, room: null, coachName: 'Noor'};
+
+  expect(wordClashes([slot], PARIS)).toBe(
+    'Noor has an assessment slot on Mon 1 Mar at 18:00.',
+  );
+});

@@ -3,6 +3,9 @@ import {countOf} from '../../domain/text';
 import {dayAndClockAt, type Instant} from '../../domain/time';
 
 function causeOf({room, coachName, className}: Clash): string {
+  if (className === null) {
+    return `${coachName} has an assessment slot`;
+  }
   return room && coachName
     ? `${room} and ${coachName} are taken by ${className}`
     : `${room ?? coachName} is taken by ${className}`;
