@@ -101,6 +101,24 @@ test('cancelling this and later ones first says how many', async () => {
   );
 });
 
+test('one weekday of a repeat can be ended in one step', async () => {
+  const series = await givenSeries([1, 3, 8]);
+  const weekday = formatInstant(series[0].startsAt, 'Europe/Paris', 'dddd');
+  await openEditor(series[0]);
+
+  await press(`This and later ${weekday}s`);
+  await press(`Cancel these ${weekday}s`);
+  await see(`Cancel this and 1 later ${weekday}?`);
+  await press('Yes, cancel');
+
+  await see('Cycle 45 is cancelled');
+  expect(await storedValues(series, 'state')).toEqual([
+    'cancelled',
+    'scheduled',
+    'cancelled',
+  ]);
+});
+
 test("an untouched form follows a colleague's edit", async () => {
   const session = await givenSession();
   await openEditor(session);

@@ -1,6 +1,8 @@
-import {getCountFromServer, limit, query, where} from 'firebase/firestore';
+import {getDocsFromServer, limit, query, where} from 'firebase/firestore';
 import type {Session} from '../domain/booking/session';
 import {MAX_CLASSES_A_CLUB, type ClassType} from '../domain/schedule/classType';
+import {MAX_WEEKS_AHEAD} from '../domain/schedule/plan';
+import {WEEKDAYS} from '../domain/time';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
@@ -18,16 +20,18 @@ export function liveClassTypes(
   return {key: ['classTypes', clubId], watch: watchQuery(classTypes)};
 }
 
-export async function countLaterSessions(
+export async function fetchLaterSessions(
   {db}: Backend,
   {clubId, seriesId, startsAt}: Session,
-): Promise<number> {
+): Promise<Session[]> {
   const later = query(
     collectionOf(db, 'sessions'),
     where('clubId', '==', clubId),
     where('seriesId', '==', seriesId),
     where('state', '==', 'scheduled'),
     where('startsAt', '>', startsAt),
+    limit(MAX_WEEKS_AHEAD * WEEKDAYS.length),
   );
-  return (await answered(getCountFromServer(later))).data().count;
+  const {docs} = await answered(getDocsFromServer(later));
+  return docs.map(document => document.data());
 }

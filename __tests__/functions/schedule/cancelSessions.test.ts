@@ -103,6 +103,19 @@ test.each([
   expect(await storedValues(series, 'state')).toEqual(states);
 });
 
+test("ending one weekday leaves the repeat's other weekday", async () => {
+  const series = await givenSeries([1, 3, 8, 10]);
+
+  await cancel(series[0], 'sameWeekday');
+
+  expect(await storedValues(series, 'state')).toEqual([
+    'cancelled',
+    'scheduled',
+    'cancelled',
+    'scheduled',
+  ]);
+});
+
 test('cancelling from a session that has ended cancels nothing', async () => {
   const series = await givenSeries([-1, 6]);
 

@@ -339,3 +339,16 @@ test.each(OUTSIDERS)('%s is refused', async (_who, givenOutsider) => {
     edit(await givenSession(), {room: 'Loft'}, await givenOutsider()),
   ).rejects.toMatchObject({code: 'not-allowed'});
 });
+
+test('an edit of one weekday leaves earlier sessions and the other weekday', async () => {
+  const series = await givenSeries([1, 8, 10, 15]);
+
+  await edit(series[1], {scope: 'sameWeekday', time: '19:00'});
+
+  expect(await storedValues(series, 'startsAt')).toEqual([
+    inDays(1),
+    inDays(8, '19:00'),
+    inDays(10),
+    inDays(15, '19:00'),
+  ]);
+});

@@ -61,6 +61,8 @@ async function planIt(phone: Phone): Promise<void> {
 
 async function cancelIt(phone: Phone): Promise<void> {
   await phone.press('Edit Mat Pilates at 18:00');
+  await phone.press(/^This and later \w+days$/);
+  await phone.shot('session-editor-weekday');
   await phone.press('This and later ones');
   await phone.see('7 later sessions');
   await phone.shot('session-editor');

@@ -16,6 +16,7 @@ import {
   editFor,
   requireRevisable,
   revised,
+  shareWeekday,
   type Revision,
 } from '../../../src/domain/schedule/revision';
 import type {RosterChange} from '../booking/commitChanges';
@@ -43,9 +44,10 @@ async function readOwnSession(
 
 async function readLater(
   {db, clock}: Context,
-  {clubId, seriesId, startsAt}: Session,
+  opened: Session,
   scope: Scope,
 ): Promise<Session[]> {
+  const {clubId, seriesId, startsAt} = opened;
   if (scope === 'one' || seriesId === null) {
     return [];
   }
@@ -55,7 +57,15 @@ async function readLater(
     .where('startsAt', '>', Math.max(startsAt, clock()))
     .orderBy('startsAt')
     .get();
-  return dataOf(later).filter(({state}) => state === 'scheduled');
+  const scheduled = dataOf(later).filter(({state}) => state === 'scheduled');
+  if (scope === 'andLater') {
+    return scheduled;
+  }
+  const {timeZone} = requireFound(
+    await docOf(db, 'clubs', clubId).get(),
+    'club',
+  );
+  return scheduled.filter(session => shareWeekday(session, opened, timeZone));
 }
 
 async function readRevision(

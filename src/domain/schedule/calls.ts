@@ -74,7 +74,8 @@ export const newSessionsSchema = sessionPlanSchema.shape({
 });
 export type NewSessions = InferType<typeof newSessionsSchema>;
 
-const SCOPES = ['one', 'andLater'] as const;
+/** `sameWeekday` is `andLater` without the repeat's other weekdays. */
+const SCOPES = ['one', 'sameWeekday', 'andLater'] as const;
 export type Scope = (typeof SCOPES)[number];
 
 export const sessionScopeSchema = object({

@@ -58,6 +58,17 @@ export function changedDetails(
   );
 }
 
+export function shareWeekday(
+  a: Session,
+  b: Session,
+  timeZone: string,
+): boolean {
+  return (
+    weekdayOf(dateAt(a.startsAt, timeZone)) ===
+    weekdayOf(dateAt(b.startsAt, timeZone))
+  );
+}
+
 function shiftInDays({opened, changes, timeZone}: Revision): number {
   return changes.date
     ? daysBetween(dateAt(opened.startsAt, timeZone), changes.date)
@@ -71,7 +82,7 @@ function revisedDate(session: Session, revision: Revision): CalendarDate {
   if (session.id === opened.id) {
     return changes.date ?? date;
   }
-  return weekdayOf(date) === weekdayOf(dateAt(opened.startsAt, timeZone))
+  return shareWeekday(session, opened, timeZone)
     ? addDays(date, shiftInDays(revision))
     : date;
 }

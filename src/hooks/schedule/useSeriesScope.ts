@@ -3,37 +3,36 @@ import {useState} from 'react';
 import {useBackend} from '../../core/dependencies';
 import type {Session} from '../../domain/booking/session';
 import type {Scope} from '../../domain/schedule/calls';
-import {countOf} from '../../domain/text';
-import {countLaterSessions} from '../../services/schedule';
+import {fetchLaterSessions} from '../../services/schedule';
+import {
+  scopeOptions,
+  THIS_ONE,
+  type ScopeOption,
+} from '../../utils/scopeWording';
 
 export interface SeriesScope {
-  scope: Scope;
+  options: ScopeOption[];
+  chosen: ScopeOption;
   onChoose(scope: Scope): void;
-  /** False for a single session, and for the last of a weekly repeat. */
-  hasChoice: boolean;
-  /** "3 later sessions", or "all later sessions" until they are counted. */
-  laterText: string;
 }
 
 /** How far along its weekly repeat a change to a session reaches. */
-export function useSeriesScope(session: Session): SeriesScope {
+export function useSeriesScope(
+  session: Session,
+  timeZone: string,
+): SeriesScope {
   const backend = useBackend();
-  const [chosen, onChoose] = useState<Scope>('one');
-  const repeats = session.seriesId !== null;
-  const {data: count} = useQuery({
+  const [scope, onChoose] = useState<Scope>('one');
+  const {data: later} = useQuery({
     queryKey: ['laterSessions', session.id],
-    queryFn: () => countLaterSessions(backend, session),
-    enabled: repeats,
+    queryFn: () => fetchLaterSessions(backend, session),
+    enabled: session.seriesId !== null,
   });
-  const hasChoice = repeats && count !== 0;
+  const options = scopeOptions(session, later, timeZone);
 
   return {
-    scope: hasChoice ? chosen : 'one',
+    options,
+    chosen: options.find(option => option.scope === scope) ?? THIS_ONE,
     onChoose,
-    hasChoice,
-    laterText:
-      count === undefined
-        ? 'all later sessions'
-        : countOf(count, 'later session'),
   };
 }

@@ -3,17 +3,17 @@ import type {Session} from '../../domain/booking/session';
 import {dayAndClockAt} from '../../domain/time';
 import {useCall} from '../../hooks/data/useCall';
 import {useOnline} from '../../hooks/data/useOnline';
-import type {SeriesScope} from '../../hooks/schedule/useSeriesScope';
+import type {ScopeOption} from '../../utils/scopeWording';
 
 interface CancelSessionCardProps {
   session: Session;
-  series: SeriesScope;
+  reach: ScopeOption;
   timeZone: string;
 }
 
 const CancelSessionCard = ({
   session,
-  series: {scope, laterText},
+  reach: {scope, cancelLabel, cancelQuestion},
   timeZone,
 }: CancelSessionCardProps) => {
   const confirm = useConfirm();
@@ -26,7 +26,7 @@ const CancelSessionCard = ({
 
   const askFirst = async () => {
     const sure = await confirm({
-      title: isOne ? 'Cancel this session?' : `Cancel this and ${laterText}?`,
+      title: cancelQuestion,
       message: `${session.className}, ${isOne ? 'on' : 'from'} ${when}. Every booking is cancelled and its member is told. This cannot be undone.`,
       confirmLabel: 'Yes, cancel',
       cancelLabel: isOne ? 'Keep it' : 'Keep them',
@@ -45,7 +45,7 @@ const CancelSessionCard = ({
       </Text>
       <InlineError error={cancelling.error} onRetry={cancel} />
       <Button
-        label={isOne ? 'Cancel this session' : 'Cancel this and later ones'}
+        label={cancelLabel}
         look="destructive"
         pending={cancelling.isPending}
         disabled={!online}

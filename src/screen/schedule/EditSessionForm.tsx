@@ -14,18 +14,16 @@ interface EditSessionFormProps {
 
 const EditSessionForm = ({session}: EditSessionFormProps) => {
   const {timeZone} = useClub(session.clubId);
-  const series = useSeriesScope(session);
-  const form = useEditSessionForm(session, series.scope, timeZone);
+  const series = useSeriesScope(session, timeZone);
+  const form = useEditSessionForm(session, series.chosen.scope, timeZone);
 
   return (
     <FormFrame
       title="Edit session"
       form={form}
-      submitLabel={
-        series.scope === 'one' ? 'Save changes' : 'Save this and later ones'
-      }>
+      submitLabel={series.chosen.saveLabel}>
       <Card title={session.className}>
-        {series.hasChoice && <ScopeChoice series={series} />}
+        {series.options.length > 1 && <ScopeChoice series={series} />}
         <StartFields timeZone={timeZone} />
         <TextField
           name="durationMin"
@@ -36,7 +34,7 @@ const EditSessionForm = ({session}: EditSessionFormProps) => {
       <RoomAndCoachCard clubId={session.clubId} session={session} />
       <CancelSessionCard
         session={session}
-        series={series}
+        reach={series.chosen}
         timeZone={timeZone}
       />
     </FormFrame>

@@ -8,28 +8,19 @@ interface ScopeChoiceProps {
 }
 
 const ScopeChoice = ({
-  series: {scope, onChoose, laterText},
+  series: {options, chosen, onChoose},
 }: ScopeChoiceProps) => (
-  <Labelled
-    label="Apply to"
-    hint={
-      scope === 'one'
-        ? 'The rest of its weekly repeat stays as it is.'
-        : `Includes ${laterText}, on every day that it repeats. A new date moves only those on this weekday.`
-    }>
+  <Labelled label="Apply to" hint={chosen.hint}>
     <View role="radiogroup" style={styles.choices}>
-      <Chip
-        role="radio"
-        label="This one"
-        checked={scope === 'one'}
-        onPress={() => onChoose('one')}
-      />
-      <Chip
-        role="radio"
-        label="This and later ones"
-        checked={scope === 'andLater'}
-        onPress={() => onChoose('andLater')}
-      />
+      {options.map(({scope, label}) => (
+        <Chip
+          key={scope}
+          role="radio"
+          label={label}
+          checked={scope === chosen.scope}
+          onPress={() => onChoose(scope)}
+        />
+      ))}
     </View>
   </Labelled>
 );
