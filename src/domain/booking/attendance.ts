@@ -84,8 +84,9 @@ export function addWalkIn(
       'This class is full. To free a spot, cancel for someone who is not coming.',
     );
   }
+  const walkIn = attended(newBooking(roster, userId, now));
   if (existing?.state === 'waitlisted') {
-    return closeWaitlistGaps(withBookings(roster, [attended(existing)]));
+    return closeWaitlistGaps(withBookings(roster, [walkIn]));
   }
 
   const {holds} = allowanceOf(roster, userId);
@@ -95,5 +96,5 @@ export function addWalkIn(
     // A class under way is no future booking, so the limit does not apply.
     requireNoOverlap(holds, session);
   }
-  return withBookings(roster, [attended(newBooking(roster, userId, now))]);
+  return withBookings(roster, [walkIn]);
 }

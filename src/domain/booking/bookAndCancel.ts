@@ -2,6 +2,7 @@ import {Refusal} from '../refusal';
 import type {Instant} from '../time';
 import {hasSpot, isActive, type Booking} from './booking';
 import {
+  DESK_CORRECTION_MS,
   isLateCancellation,
   MAX_WAITLIST,
   requireBookingOpened,
@@ -16,7 +17,6 @@ import {
   cancelled,
   closeWaitlistGaps,
   newBooking,
-  promoted,
   promoteFromWaitlist,
   waitlistOf,
   withBookings,
@@ -62,7 +62,9 @@ export function book(
     // A late cancellation leaves its spot to whoever asks first.
     return isFull
       ? roster
-      : closeWaitlistGaps(withBookings(roster, [promoted(existing)]));
+      : closeWaitlistGaps(
+          withBookings(roster, [newBooking(roster, userId, now)]),
+        );
   }
   requireBookingOpened(session, now);
   requireRoomInDiary(allowanceOf(roster, userId).holds, session, now);
@@ -75,6 +77,21 @@ export function book(
         booking,
       ])
     : booked;
+}
+
+/** Staff who take back a booking within minutes are correcting a mistake. */
+export function countsAsLate(
+  booking: Booking,
+  by: Actor,
+  now: Instant,
+): boolean {
+  const isCorrection =
+    by === 'staff' && now - booking.createdAt <= DESK_CORRECTION_MS;
+  return (
+    hasSpot(booking) &&
+    isLateCancellation(booking.startsAt, now) &&
+    !isCorrection
+  );
 }
 
 function passOnFreeSpot(roster: Roster, now: Instant): Roster {
@@ -107,7 +124,7 @@ export function cancel(
   }
   requireNotEnded(session, now);
 
-  const late = hasSpot(booking) && isLateCancellation(session.startsAt, now);
+  const late = countsAsLate(booking, by, now);
   const without = withBookings(roster, [
     {...cancelled(booking, by, now), late},
   ]);

@@ -5,6 +5,7 @@ import type {Session} from './session';
 
 export const BOOKING_WINDOW_MS = 168 * HOUR;
 export const LATE_CANCELLATION_MS = 2 * HOUR;
+export const DESK_CORRECTION_MS = 10 * MINUTE;
 export const NO_SHOW_AFTER_MS = 30 * MINUTE;
 export const MAX_FUTURE_BOOKINGS = 6;
 export const MAX_WAITLIST = 200;

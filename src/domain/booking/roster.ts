@@ -76,7 +76,7 @@ export function cancelled(
   };
 }
 
-export function promoted(booking: Booking): Booking {
+function promoted(booking: Booking): Booking {
   return {...booking, state: 'booked', waitlistPos: null};
 }
 

@@ -1,16 +1,17 @@
 import {useMutation} from '@tanstack/react-query';
 import {showSuccess, useConfirm} from '../../components';
 import {useBackend} from '../../core/dependencies';
+import {countsAsLate} from '../../domain/booking/bookAndCancel';
 import type {Booking} from '../../domain/booking/booking';
-import {isLateCancellation} from '../../domain/booking/policy';
 import {call} from '../../services/firebase/call';
 import {memberNameOn} from '../../utils/deskWording';
 
-function consequenceOf({state, className, startsAt}: Booking): string {
+function consequenceOf(booking: Booking): string {
+  const {state, className} = booking;
   if (state === 'waitlisted') {
     return `They lose their place in line for ${className}.`;
   }
-  return isLateCancellation(startsAt, Date.now())
+  return countsAsLate(booking, 'staff', Date.now())
     ? `They lose their spot in ${className}, and it counts as a late cancellation.`
     : `They lose their spot in ${className}.`;
 }
