@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createInboxSender} from '../../functions/src/push/inboxSender';
 import {control, openSection, press, see} from '../support/actions';
 import {launchApp} from '../support/app';
-import {givenMember} from '../support/people';
+import {givenCoach, givenMember} from '../support/people';
 import {allStored, now, server} from '../support/server';
 import {givenSession} from '../support/sessions';
 
@@ -47,6 +47,27 @@ test('tapping a notification opens its session', async () => {
   await press("You're in");
 
   expect(await see('About this class')).toBeVisible();
+});
+
+test("tapping a coach's notification opens the coach console", async () => {
+  member = await givenCoach();
+  await notify('New assessment booking', {link: {to: 'coachConsole'}});
+  await launchApp(member);
+  await openSection('Notifications');
+
+  await press('New assessment booking');
+
+  expect(await control('Publish slots')).toBeVisible();
+});
+
+test('someone who no longer coaches stays on their notifications', async () => {
+  await notify('New assessment booking', {link: {to: 'coachConsole'}});
+  await launchApp(member);
+  await openSection('Notifications');
+
+  await press('New assessment booking');
+
+  expect(await see('New assessment booking')).toBeVisible();
 });
 
 test('Mark all read marks them all', async () => {

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NotificationLink} from '../domain/push/notification';
+import {useIsCoach} from './conditions';
 import {useOpenSection} from './useOpenSection';
 import {useOpenSession} from './useOpenSession';
 
@@ -8,6 +9,7 @@ export function useOpenLink(): (link: NotificationLink | null) => void {
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const openSession = useOpenSession();
+  const isCoach = useIsCoach();
 
   return link => {
     switch (link?.to) {
@@ -21,6 +23,9 @@ export function useOpenLink(): (link: NotificationLink | null) => void {
         return openSection('Referral');
       case 'assessments':
         return openSection('Assessments');
+      case 'coachConsole':
+        // A former coach keeps their notifications, but not the console.
+        return openSection(isCoach ? 'CoachConsole' : 'Notifications');
       default:
         return openSection('Notifications');
     }

@@ -42,7 +42,9 @@ describe('booking', () => {
     await book(member, slot);
     await book(member, slot);
 
-    expect(coach.pushes()).toMatchObject([{title: 'New assessment booking'}]);
+    expect(coach.pushes()).toMatchObject([
+      {title: 'New assessment booking', link: {to: 'coachConsole'}},
+    ]);
   });
 
   test('stands when the coach cannot be told', async () => {

@@ -14,7 +14,7 @@ function tell(
   userId: string,
   notice: CoachNotice | MemberNotice,
   slot: AssessmentSlot,
-  options?: SendOptions,
+  options: SendOptions,
 ): Promise<void> {
   return tellAfterCommit(services, async () => {
     const club = await docOf(services.db, 'clubs', slot.clubId).get();
@@ -32,7 +32,9 @@ export function tellCoach(
   notice: CoachNotice,
   slot: AssessmentSlot,
 ): Promise<void> {
-  return tell(services, slot.coachId, notice, slot);
+  return tell(services, slot.coachId, notice, slot, {
+    link: {to: 'coachConsole'},
+  });
 }
 
 /** Does nothing for a slot that nobody booked. */

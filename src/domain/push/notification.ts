@@ -4,7 +4,7 @@ import type {Instant} from '../time';
 export type NotificationLink =
   | {to: 'session'; id: string}
   | {to: 'newsItem'; id: string}
-  | {to: 'messages' | 'referral' | 'assessments'};
+  | {to: 'messages' | 'referral' | 'assessments' | 'coachConsole'};
 
 export interface PushMessage {
   title: string;
