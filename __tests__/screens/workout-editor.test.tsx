@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {fill, openSection, press, see, seeNo} from '../support/actions';
-import {stored} from '../support/server';
-import {manyExercises} from '../support/workoutModels';
+import {store, stored} from '../support/server';
+import {anExercise, manyExercises} from '../support/workoutModels';
 import {
   fillExercise,
   givenNewWorkoutForm,
@@ -108,6 +108,59 @@ test('the draft of an edit is saved over its own workout', async () => {
   await synced(restarted);
   expect(await stored('workouts', workout.id)).toMatchObject({
     name: 'Heavy legs',
+  });
+});
+
+describe('a draft whose workout has changed since', () => {
+  const squat = anExercise();
+
+  /** The draft, which renames Leg day to Heavy legs, is open again. */
+  async function givenDraftBehind(changes) {
+    const {phone, workout} = await givenOpenWorkout({exercises: [squat]});
+    await press('Edit workout');
+    await fill('Workout name', 'Heavy legs');
+    const restarted = await phone.restart();
+    await openSection('Workouts');
+    const updatedAt = Date.now();
+    await store('workouts', {...workout, ...changes, updatedAt});
+    await restarted.hasSaved(`"updatedAt":${updatedAt}`);
+    await press('Draft');
+    return {phone: restarted, workout};
+  }
+
+  test('is saved along with an exercise that was added', async () => {
+    const {phone, workout} = await givenDraftBehind({
+      exercises: [squat, anExercise({name: 'Leg press'})],
+    });
+
+    await saveWorkout();
+
+    await synced(phone);
+    expect(await stored('workouts', workout.id)).toMatchObject({
+      name: 'Heavy legs',
+      exercises: [{name: 'Squat'}, {name: 'Leg press'}],
+    });
+  });
+
+  test('replaces any other change once the member agrees', async () => {
+    const {phone, workout} = await givenDraftBehind({name: 'Light legs'});
+
+    await press('Save workout');
+    await press('Replace it');
+
+    await see('Workout saved');
+    await synced(phone);
+    expect((await stored('workouts', workout.id)).name).toBe('Heavy legs');
+  });
+
+  test('loses neither version when the member declines', async () => {
+    const {workout} = await givenDraftBehind({name: 'Light legs'});
+
+    await press('Save workout');
+    await press('Keep editing');
+
+    expect(await screen.findByDisplayValue('Heavy legs')).toBeVisible();
+    expect((await stored('workouts', workout.id)).name).toBe('Light legs');
   });
 });
 

@@ -31,12 +31,6 @@ export interface WorkoutValues extends Omit<WorkoutPlan, 'exercises'> {
 /** Stands where the id of a workout would, for one that is not saved yet. */
 export const NEW_WORKOUT = 'new';
 
-/** What was typed and not saved. Its id is the workout's, or NEW_WORKOUT. */
-export interface Draft {
-  id: string;
-  values: WorkoutValues;
-}
-
 export const effortSchema = object({
   reps: wholeNumberField(1, 100)
     .nullable()

@@ -1,7 +1,8 @@
 /** What the phone holds of an account's workouts that the server does not. */
 import {array, boolean, number, object, string, type Schema} from 'yup';
+import type {Draft} from '../../domain/workouts/draft';
 import type {Edit} from '../../domain/workouts/edits';
-import {effortSchema, type Draft} from '../../domain/workouts/form';
+import {effortSchema} from '../../domain/workouts/form';
 import type {WorkoutLog} from '../../domain/workouts/log';
 import type {Run} from '../../domain/workouts/run';
 import type {Workout} from '../../domain/workouts/workout';
@@ -58,15 +59,18 @@ const editShapes: Schema<Edit>[] = [
   object({...queued, kind: oneOf('deleteLog'), log, wasSynced: flag}),
 ];
 
+const typedWorkout = object({
+  ...named,
+  notes: text,
+  exercises: array(
+    object({...exercise, ...typedEffort, sets: text, restSec: text}),
+  ).defined(),
+}).defined();
+
 const draftShape: Schema<Draft> = object({
   id: text,
-  values: object({
-    ...named,
-    notes: text,
-    exercises: array(
-      object({...exercise, ...typedEffort, sets: text, restSec: text}),
-    ).defined(),
-  }).defined(),
+  values: typedWorkout,
+  base: typedWorkout,
 });
 
 const runSet = object({...typedEffort, doneAt: figure.nullable()}).test(

@@ -10,6 +10,8 @@ import {
   showSuccess,
   Tag,
   TextField,
+  useConfirm,
+  type Question,
 } from '../../../components';
 import {
   blankWorkout,
@@ -25,11 +27,21 @@ import {
 import StorageWarning from '../sync/StorageWarning';
 import ExerciseCards from './ExerciseCards';
 
+const REPLACE_NEWER: Question = {
+  title: 'Replace the newer version?',
+  message:
+    'This workout has changed since you began editing, and saving replaces those changes. To keep them instead, go back and discard this edit.',
+  confirmLabel: 'Replace it',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /** Give it NEW_WORKOUT as the id to create one. */
 const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
   const {workoutId} = route.params;
   const navigation = useNavigation();
-  const saved = useWorkout(workoutId).data;
+  const confirm = useConfirm();
+  const saved = useWorkout(workoutId).data ?? null;
   const {saveWorkout} = useWorkoutActions();
   const [initialValues] = useState(() =>
     saved ? workoutValues(saved) : blankWorkout(),
@@ -39,13 +51,16 @@ const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
     schema: workoutSchema,
     initialValues,
     async onSubmit(plan) {
+      if (draft.isOutdated && !(await confirm(REPLACE_NEWER))) {
+        return;
+      }
       await saveWorkout(plan);
       draft.drop();
       showSuccess('Workout saved');
       navigation.dispatch(StackActions.popTo('Workout', {workoutId: plan.id}));
     },
   });
-  const draft = useDraft(workoutId, form);
+  const draft = useDraft(workoutId, saved, form);
 
   return (
     <FormFrame
