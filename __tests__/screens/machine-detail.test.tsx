@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {press, see} from '../support/actions';
 import {givenMachine} from '../support/machines';
-import {leaveApp, openScanner, scan} from '../support/scanning';
+import {leaveApp, openScanner, returnToApp, scan} from '../support/scanning';
 
 async function openMachine(details) {
   const machine = await givenMachine(details);
@@ -44,6 +44,27 @@ test('the video pauses behind Add to workout', async () => {
   await press('Add to workout');
 
   expect(phone.device.video.isPlaying()).toBe(false);
+});
+
+test('a paused video is still paused on coming back', async () => {
+  const {video} = (await openMachine()).device;
+  video.pressPause();
+
+  leaveApp();
+  returnToApp();
+
+  expect(video.isPlaying()).toBe(false);
+});
+
+test('a video that was played again pauses on leaving again', async () => {
+  const {video} = (await openMachine()).device;
+  leaveApp();
+  returnToApp();
+  act(() => video.pressPlay());
+
+  await press('Add to workout');
+
+  expect(video.isPlaying()).toBe(false);
 });
 
 test('offline, the video waits for a connection', async () => {

@@ -7,6 +7,7 @@ import {withVideoHost} from '../withVideoHost';
 const VideoPlayer = ({
   url,
   paused,
+  onPlay,
   onReady,
   onError,
   style,
@@ -29,6 +30,7 @@ const VideoPlayer = ({
         src={url}
         controls
         muted
+        onPlay={() => onPlay()}
         onLoadedMetadata={() => onReady()}
         onError={() => onError()}
         style={fill}

@@ -8,11 +8,15 @@ export interface TestVideo {
   Player: ComponentType<VideoPlayerProps>;
   load(): void;
   fail(): void;
+  /** The player's own controls. */
+  pressPlay(): void;
+  pressPause(): void;
   isPlaying(): boolean;
 }
 
 export function createTestVideo(): TestVideo {
   const mounted = new Set<VideoPlayerProps>();
+  let playing = false;
 
   const Player = (props: VideoPlayerProps) => {
     useEffect(() => {
@@ -21,6 +25,10 @@ export function createTestVideo(): TestVideo {
         mounted.delete(props);
       };
     }, [props]);
+
+    useEffect(() => {
+      playing = !props.paused;
+    }, [props.paused]);
 
     return (
       <View
@@ -35,6 +43,13 @@ export function createTestVideo(): TestVideo {
     Player,
     load: () => mounted.forEach(player => player.onReady()),
     fail: () => mounted.forEach(player => player.onError()),
-    isPlaying: () => [...mounted].some(player => !player.paused),
+    pressPlay() {
+      playing = true;
+      mounted.forEach(player => player.onPlay());
+    },
+    pressPause() {
+      playing = false;
+    },
+    isPlaying: () => mounted.size > 0 && playing,
   };
 }

@@ -17,6 +17,12 @@ const InlineVideo = ({url}: InlineVideoProps) => {
   const online = useOnline();
   const inView = useIsInView();
   const [state, setState] = useState<'loading' | 'ready' | 'failed'>('loading');
+  // Leaving pauses the video, and only its play button starts it again. Resuming
+  // by itself would be a guess: phones report buffering as they do a pause.
+  const [paused, setPaused] = useState(false);
+  if (!inView && !paused) {
+    setPaused(true);
+  }
 
   if (!online && state !== 'ready') {
     return (
@@ -45,7 +51,8 @@ const InlineVideo = ({url}: InlineVideoProps) => {
     <View style={[styles.screen, {backgroundColor: palette.header}]}>
       <VideoPlayer
         url={url}
-        paused={!inView}
+        paused={paused}
+        onPlay={() => setPaused(false)}
         onReady={() => setState('ready')}
         onError={() => setState('failed')}
         style={StyleSheet.absoluteFill}

@@ -5,6 +5,7 @@ import type {VideoPlayerProps} from './types';
 const VideoPlayer = ({
   url,
   paused,
+  onPlay,
   onReady,
   onError,
   style,
@@ -17,6 +18,11 @@ const VideoPlayer = ({
       paused={paused}
       controls
       resizeMode="contain"
+      onPlaybackStateChanged={({isPlaying}) => {
+        if (isPlaying) {
+          onPlay();
+        }
+      }}
       onLoad={() => onReady()}
       onError={() => onError()}
       style={style}

@@ -79,7 +79,9 @@ export interface Camera {
 
 export interface VideoPlayerProps {
   url: string;
+  /** Acts when it changes. In between, the player's own controls decide. */
   paused: boolean;
+  onPlay(): void;
   onReady(): void;
   onError(): void;
   style?: StyleProp<ViewStyle>;
