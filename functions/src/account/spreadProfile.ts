@@ -4,6 +4,7 @@ import {fullName, shortName, type User} from '../../../src/domain/account/user';
 import {withCurrentName} from '../../../src/domain/booking/roster';
 import {editSession} from '../../../src/domain/booking/sessionChanges';
 import {renameCoachOnSlots} from '../assessments/renameCoachOnSlots';
+import {isAccountOpen} from '../core/accounts';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf} from '../core/documents';
 
@@ -15,27 +16,26 @@ function refreshCopies(
   userId: string,
 ): Promise<User | undefined> {
   return db.runTransaction(async transaction => {
-    const [profile, allowance, ownReferral, friends, slots] = await Promise.all(
-      [
-        transaction.get(docOf(db, 'users', userId)),
-        transaction.get(docOf(db, 'allowances', userId)),
-        transaction.get(docOf(db, 'referrals', userId)),
-        transaction.get(
-          collectionOf(db, 'referrals').where('referrerId', '==', userId),
-        ),
-        transaction.get(
-          collectionOf(db, 'assessmentSlots').where('memberId', '==', userId),
-        ),
-      ],
-    );
+    const [profile, isOpen, ownReferral, friends, slots] = await Promise.all([
+      transaction.get(docOf(db, 'users', userId)),
+      isAccountOpen(db, transaction, userId),
+      transaction.get(docOf(db, 'referrals', userId)),
+      transaction.get(
+        collectionOf(db, 'referrals').where('referrerId', '==', userId),
+      ),
+      transaction.get(
+        collectionOf(db, 'assessmentSlots').where('memberId', '==', userId),
+      ),
+    ]);
     const user = profile.data();
-    // Without an allowance the account is being deleted: its name must not return.
-    if (!user || !allowance.exists) {
+    if (!user || !isOpen) {
       return undefined;
     }
 
     transaction.update(profile.ref, {searchKeys: searchKeysOf(user)});
-    transaction.update(allowance.ref, {memberName: fullName(user)});
+    transaction.update(docOf(db, 'allowances', userId), {
+      memberName: fullName(user),
+    });
     slots.forEach(slot =>
       transaction.update(slot.ref, {memberName: fullName(user)}),
     );

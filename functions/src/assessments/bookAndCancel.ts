@@ -4,7 +4,8 @@ import {
   takeSlot,
 } from '../../../src/domain/assessments/memberRules';
 import {requireUser} from '../core/access';
-import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
+import {requireOpenAccount} from '../core/accounts';
+import {collectionOf, dataOf} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
 import {changeSlot} from './changeSlot';
@@ -23,19 +24,15 @@ export const bookAssessment: Handler<'bookAssessment'> = async (
     context,
     slotId,
     async (slot, transaction) => {
+      await requireOpenAccount(db, transaction, member.id);
       const now = clock();
-      const [allowance, held] = await Promise.all([
-        transaction.get(docOf(db, 'allowances', member.id)),
-        transaction.get(
-          collectionOf(db, 'assessmentSlots')
-            .where('memberId', '==', member.id)
-            .where('state', '==', 'booked')
-            .where('startsAt', '>', now)
-            .limit(1),
-        ),
-      ]);
-      // Without an allowance the account is being deleted.
-      requireFound(allowance, 'account');
+      const held = await transaction.get(
+        collectionOf(db, 'assessmentSlots')
+          .where('memberId', '==', member.id)
+          .where('state', '==', 'booked')
+          .where('startsAt', '>', now)
+          .limit(1),
+      );
       return takeSlot(slot, member, dataOf(held), now);
     },
   );

@@ -8,6 +8,7 @@ import {
   resultFor,
 } from '../../../src/domain/assessments/coachRules';
 import {requireCoach, requireWorksAt} from '../core/access';
+import {requireOpenAccount} from '../core/accounts';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -29,12 +30,8 @@ export const saveAssessmentResult: Handler<'saveAssessmentResult'> = async (
     const slot = requireFound(await transaction.get(slotRef), 'slot');
     requireWorksAt(coach, slot.clubId);
     const result = resultFor(slot, entry, clock());
-    const [earlier, allowance] = await Promise.all([
-      transaction.get(resultRef),
-      transaction.get(docOf(db, 'allowances', result.memberId)),
-    ]);
-    // Without an allowance the account is being deleted.
-    requireFound(allowance, "member's account");
+    await requireOpenAccount(db, transaction, result.memberId);
+    const earlier = await transaction.get(resultRef);
 
     transaction.set(resultRef, result);
     transaction.update(slotRef, {state: 'done', cancelReason: null});

@@ -10,6 +10,7 @@ import {
 import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, wholeDay, type Instant} from '../../../src/domain/time';
 import {requireUser} from '../core/access';
+import {requireOpenAccount} from '../core/accounts';
 import type {Services} from '../core/context';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -56,16 +57,10 @@ export const sendMessage: Handler<'sendMessage'> = async (
     .orderBy('sentAt', 'desc');
 
   await db.runTransaction(async transaction => {
-    const [allowance, firstCopy] = await Promise.all([
-      transaction.get(docOf(db, 'allowances', user.id)),
-      transaction.get(
-        docOf(db, 'contactMessages', copyIdOf(message.messageId, 0)),
-      ),
-    ]);
-    // Without an allowance the account is being deleted: its name must not return.
-    if (!allowance.exists) {
-      throw new Refusal('not-allowed', 'This account no longer exists.');
-    }
+    await requireOpenAccount(db, transaction, user.id);
+    const firstCopy = await transaction.get(
+      docOf(db, 'contactMessages', copyIdOf(message.messageId, 0)),
+    );
     const earlier = firstCopy.data();
     if (earlier) {
       requireSameMessage(earlier, message, user);

@@ -8,6 +8,7 @@ import {
 import {Refusal} from '../../../src/domain/refusal';
 import {cancelFutureSlots} from '../assessments/cancelFutureSlots';
 import {requireAdmin} from '../core/access';
+import {requireOpenAccount} from '../core/accounts';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -24,13 +25,9 @@ async function requireActiveWorkplace(db: Firestore, clubId: string) {
 
 function storePosition(db: Firestore, userId: string, position: Position) {
   return db.runTransaction(async transaction => {
-    const [profile, allowance] = await Promise.all([
-      transaction.get(docOf(db, 'users', userId)),
-      transaction.get(docOf(db, 'allowances', userId)),
-    ]);
+    const profile = await transaction.get(docOf(db, 'users', userId));
     const user = requireFound(profile, 'account');
-    // Without an allowance the account is being deleted.
-    requireFound(allowance, 'account');
+    await requireOpenAccount(db, transaction, userId);
     if (position.role !== 'admin') {
       await requireNotLastAdmin(db, transaction, user);
     }

@@ -7,6 +7,7 @@ import type {Discount, Referral} from '../../../src/domain/referrals/referral';
 import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, formatDate} from '../../../src/domain/time';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {isAccountOpen} from '../core/accounts';
 import type {Services} from '../core/context';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -38,17 +39,16 @@ async function confirm(
   transaction: Transaction,
   referral: ClubReferral,
 ): Promise<Discount | null> {
-  // Deleting an account takes its allowance before the rest.
-  const [friendsAllowance, referrersAllowance, club] = await Promise.all([
-    transaction.get(docOf(db, 'allowances', referral.refereeId)),
-    transaction.get(docOf(db, 'allowances', referral.referrerId)),
+  const [hasFriend, hasReferrer, club] = await Promise.all([
+    isAccountOpen(db, transaction, referral.refereeId),
+    isAccountOpen(db, transaction, referral.referrerId),
     transaction.get(docOf(db, 'clubs', referral.clubId)),
   ]);
-  if (!friendsAllowance.exists) {
+  if (!hasFriend) {
     throw new Refusal('closed', 'This friend has deleted their account.');
   }
   const ref = docOf(db, 'referrals', referral.id);
-  if (!referrersAllowance.exists) {
+  if (!hasReferrer) {
     transaction.update(ref, {state: 'confirmed'});
     return null;
   }
