@@ -80,9 +80,7 @@ test('a club that does not exist is refused', async () => {
 test('one inactive club stops the whole message', async () => {
   const clubs = [riverside, await givenClub({active: false})];
 
-  await expect(send({clubs})).rejects.toThrow(
-    'Old Town no longer takes messages.',
-  );
+  await expect(send({clubs})).rejects.toThrow('Old Town is no longer open.');
   expect(await allStored('contactMessages')).toEqual([]);
 });
 

@@ -49,7 +49,6 @@ test("the role goes into the person's claims, and their app is told", async () =
 
 test.each([
   ['staff without a club', {role: 'staff'}, 'staffClubId'],
-  ['an unknown club', {role: 'coach', staffClubId: 'nowhere'}, 'staffClubId'],
   ['an unknown role', {role: 'owner'}, 'role'],
   ['a path for a person', {role: 'admin', userId: 'a/b'}, 'userId'],
 ])('%s is refused', async (_, input, field) => {
@@ -58,6 +57,12 @@ test.each([
   await expect(
     admin.call('setRole', {userId: member.id, ...input}),
   ).rejects.toMatchObject({code: 'invalid', field});
+});
+
+test('nobody joins the team of an unknown club', async () => {
+  await expect(
+    setRole(await givenAdmin(), await givenMember(), 'staff', {id: 'nowhere'}),
+  ).rejects.toMatchObject({code: 'not-found'});
 });
 
 test('nobody joins the team of an inactive club', async () => {

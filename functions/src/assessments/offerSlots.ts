@@ -21,6 +21,7 @@ import type {Club} from '../../../src/domain/clubs/club';
 import {Refusal} from '../../../src/domain/refusal';
 import {DAY} from '../../../src/domain/time';
 import {requireCoach, requireWorksAt} from '../core/access';
+import {readClub, requireActive} from '../core/clubs';
 import {collectionOf, dataOf, docOf, readExisting} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -30,13 +31,10 @@ async function requireActiveWorkplace(
   db: Firestore,
   {staffClubId}: User,
 ): Promise<Club> {
-  const club = staffClubId
-    ? (await docOf(db, 'clubs', staffClubId).get()).data()
-    : undefined;
-  if (!club?.active) {
-    throw new Refusal('closed', 'Your club is not taking bookings.');
+  if (!staffClubId) {
+    throw new Refusal('not-allowed', 'Only a coach with a club can do this.');
   }
-  return club;
+  return requireActive(await readClub(db, staffClubId));
 }
 
 /** All of the coach's slots and classes that could overlap the wanted ones. */

@@ -5,8 +5,8 @@ import {
   type MemberNotice,
 } from '../../../src/domain/assessments/notices';
 import type {SendOptions} from '../../../src/domain/push/interfaces';
+import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
-import {docOf, requireFound} from '../core/documents';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 
 function tell(
@@ -17,12 +17,8 @@ function tell(
   options: SendOptions,
 ): Promise<void> {
   return tellAfterCommit(services, async () => {
-    const club = await docOf(services.db, 'clubs', slot.clubId).get();
-    const {title, body} = wordSlotNotice(
-      notice,
-      slot,
-      requireFound(club, 'club'),
-    );
+    const club = await readClub(services.db, slot.clubId);
+    const {title, body} = wordSlotNotice(notice, slot, club);
     await services.push.send([userId], title, body, options);
   });
 }

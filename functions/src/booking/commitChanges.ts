@@ -2,8 +2,8 @@ import {wordNotice} from '../../../src/domain/booking/notices';
 import type {Roster} from '../../../src/domain/booking/roster';
 import {Refusal} from '../../../src/domain/refusal';
 import type {Instant} from '../../../src/domain/time';
+import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
-import {docOf, requireFound} from '../core/documents';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 import {loadRoster, saveRoster, type RosterNeeds} from './rosterStore';
 
@@ -36,10 +36,7 @@ async function sendNotices(
   {db, push}: Services,
   {session, notices}: Roster,
 ): Promise<void> {
-  const club = requireFound(
-    await docOf(db, 'clubs', session.clubId).get(),
-    'club',
-  );
+  const club = await readClub(db, session.clubId);
   await Promise.all(
     notices.map(({kind, userIds}) => {
       const {title, body} = wordNotice(kind, session, club);

@@ -8,6 +8,7 @@ import {
 import type {Machine} from '../../../src/domain/machines/machine';
 import {machineCode} from '../../../src/domain/machines/machineCode';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub} from '../core/clubs';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -18,10 +19,7 @@ const addMachine: Handler<'addMachine'> = async (context, caller, data) => {
   const staff = await requireStaff(context, caller);
   const input = parseInput(newMachineSchema, data);
   requireWorksAt(staff, input.clubId);
-  const club = requireFound(
-    await docOf(db, 'clubs', input.clubId).get(),
-    'club',
-  );
+  const club = await readClub(db, input.clubId);
   const sameRequest = collectionOf(db, 'machines')
     .where('clubId', '==', club.id)
     .where('requestId', '==', input.requestId)

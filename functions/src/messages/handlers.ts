@@ -8,6 +8,7 @@ import type {ContactMessage} from '../../../src/domain/messages/contactMessage';
 import {opened, withReply} from '../../../src/domain/messages/copies';
 import {excerpt} from '../../../src/domain/text';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub} from '../core/clubs';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -55,7 +56,7 @@ const replyToMessage: Handler<'replyToMessage'> = async (
   );
 
   await tellAfterCommit(context, async () => {
-    const club = requireFound(await docOf(db, 'clubs', clubId).get(), 'club');
+    const club = await readClub(db, clubId);
     await push.send(
       userId ? [userId] : [],
       `${club.name} replied`,

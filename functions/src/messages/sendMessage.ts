@@ -1,4 +1,3 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../src/domain/account/user';
 import {newMessageSchema} from '../../../src/domain/messages/calls';
 import {
@@ -11,21 +10,11 @@ import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, wholeDay, type Instant} from '../../../src/domain/time';
 import {requireUser} from '../core/access';
 import {requireOpenAccount} from '../core/accounts';
+import {readClub, requireActive} from '../core/clubs';
 import type {Services} from '../core/context';
-import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
+import {collectionOf, dataOf, docOf} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
-
-async function requireOpen(db: Firestore, clubId: string): Promise<void> {
-  const club = requireFound(await docOf(db, 'clubs', clubId).get(), 'club');
-  if (!club.active) {
-    throw new Refusal(
-      'closed',
-      `${club.name} no longer takes messages.`,
-      'clubIds',
-    );
-  }
-}
 
 async function startOfDayAtHome(
   {db, clock}: Services,
@@ -34,10 +23,7 @@ async function startOfDayAtHome(
   if (!homeClubId) {
     throw new Refusal('not-allowed', 'Choose your home club first.');
   }
-  const {timeZone} = requireFound(
-    await docOf(db, 'clubs', homeClubId).get(),
-    'club',
-  );
+  const {timeZone} = await readClub(db, homeClubId);
   return wholeDay(dateAt(clock(), timeZone), timeZone).startsAt;
 }
 
@@ -50,7 +36,8 @@ export const sendMessage: Handler<'sendMessage'> = async (
   const user = await requireUser(context, caller);
   const input = parseInput(newMessageSchema, data);
   const message = {...input, clubIds: [...new Set(input.clubIds)]};
-  await Promise.all(message.clubIds.map(clubId => requireOpen(db, clubId)));
+  const clubs = await Promise.all(message.clubIds.map(id => readClub(db, id)));
+  clubs.forEach(club => requireActive(club, 'clubIds'));
   const sentToday = collectionOf(db, 'contactMessages')
     .where('userId', '==', user.id)
     .where('sentAt', '>=', await startOfDayAtHome(context, user))

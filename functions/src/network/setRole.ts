@@ -5,23 +5,16 @@ import {
   stopsCoaching,
   type Position,
 } from '../../../src/domain/network/team';
-import {Refusal} from '../../../src/domain/refusal';
 import {cancelFutureSlots} from '../assessments/cancelFutureSlots';
 import {requireAdmin} from '../core/access';
 import {requireOpenAccount} from '../core/accounts';
+import {readClub, requireActive} from '../core/clubs';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
 import {requireNotLastAdmin} from './admins';
 import {claimRole} from './claimRole';
 import {takeOffFutureSessions} from './coachedSessions';
-
-async function requireActiveWorkplace(db: Firestore, clubId: string) {
-  const club = (await docOf(db, 'clubs', clubId).get()).data();
-  if (!club?.active) {
-    throw new Refusal('invalid', 'Choose an active club.', 'staffClubId');
-  }
-}
 
 function storePosition(db: Firestore, userId: string, position: Position) {
   return db.runTransaction(async transaction => {
@@ -41,7 +34,7 @@ export const setRole: Handler<'setRole'> = async (context, caller, data) => {
   const {userId, role, staffClubId} = parseInput(roleChangeSchema, data);
   const position = positionOf(role, staffClubId);
   if (position.staffClubId) {
-    await requireActiveWorkplace(db, position.staffClubId);
+    requireActive(await readClub(db, position.staffClubId), 'staffClubId');
   }
 
   const user = requireFound(await docOf(db, 'users', userId).get(), 'account');

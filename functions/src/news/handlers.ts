@@ -4,8 +4,8 @@ import {
   publicationSchema,
 } from '../../../src/domain/news/calls';
 import {corrected, published} from '../../../src/domain/news/newsItem';
-import {Refusal} from '../../../src/domain/refusal';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub, requireActive} from '../core/clubs';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -18,13 +18,7 @@ const publishNews: Handler<'publishNews'> = async (context, caller, data) => {
   const staff = await requireStaff(context, caller);
   const input = parseInput(publicationSchema, data);
   requireWorksAt(staff, input.clubId);
-  const club = requireFound(
-    await docOf(db, 'clubs', input.clubId).get(),
-    'club',
-  );
-  if (!club.active) {
-    throw new Refusal('closed', `${club.name} is no longer open to members.`);
-  }
+  requireActive(await readClub(db, input.clubId));
 
   const ref = docOf(db, 'newsItems', input.id);
   await db.runTransaction(async transaction => {

@@ -1,8 +1,9 @@
 import {FieldPath, Filter, type Firestore} from 'firebase-admin/firestore';
 import {afterPush, type NewsItem} from '../../../src/domain/news/newsItem';
 import {excerpt} from '../../../src/domain/text';
+import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
-import {collectionOf, docOf, requireFound} from '../core/documents';
+import {collectionOf, docOf} from '../core/documents';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 
 export const RECIPIENTS_PER_PAGE = 1000;
@@ -33,7 +34,7 @@ async function tellRecipients(
   {db, push}: Services,
   {id, clubId}: NewsItem,
 ): Promise<void> {
-  const club = requireFound(await docOf(db, 'clubs', clubId).get(), 'club');
+  const club = await readClub(db, clubId);
 
   let userIds: string[] = [];
   do {

@@ -8,6 +8,7 @@ import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, formatDate} from '../../../src/domain/time';
 import {requireStaff, requireWorksAt} from '../core/access';
 import {isAccountOpen} from '../core/accounts';
+import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -42,7 +43,7 @@ async function confirm(
   const [hasFriend, hasReferrer, club] = await Promise.all([
     isAccountOpen(db, transaction, referral.refereeId),
     isAccountOpen(db, transaction, referral.referrerId),
-    transaction.get(docOf(db, 'clubs', referral.clubId)),
+    readClub(db, referral.clubId, transaction),
   ]);
   if (!hasFriend) {
     throw new Refusal('closed', 'This friend has deleted their account.');
@@ -52,7 +53,7 @@ async function confirm(
     transaction.update(ref, {state: 'confirmed'});
     return null;
   }
-  const today = dateAt(clock(), requireFound(club, 'club').timeZone);
+  const today = dateAt(clock(), club.timeZone);
   const discount = discountFor(referral, today);
   transaction.update(ref, {state: 'rewarded'});
   transaction.create(docOf(db, 'discounts', discount.id), discount);

@@ -1,6 +1,7 @@
 import {redemptionSchema} from '../../../src/domain/referrals/calls';
 import {redeem} from '../../../src/domain/referrals/discount';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub} from '../core/clubs';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -15,7 +16,7 @@ export const redeemDiscount: Handler<'redeemDiscount'> = async (
   const staff = await requireStaff(context, caller);
   const {discountId, clubId, redemptionId} = parseInput(redemptionSchema, data);
   requireWorksAt(staff, clubId);
-  const club = requireFound(await docOf(db, 'clubs', clubId).get(), 'club');
+  const club = await readClub(db, clubId);
 
   const ref = docOf(db, 'discounts', discountId);
   await db.runTransaction(async transaction => {

@@ -21,11 +21,11 @@ import {
 } from '../../../src/domain/schedule/revision';
 import type {RosterChange} from '../booking/commitChanges';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub, requireActive} from '../core/clubs';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
-import {requireActiveClub} from './activeClub';
 import {readCoaching} from './coaches';
 import {findClashes} from './findClashes';
 
@@ -61,10 +61,7 @@ async function readLater(
   if (scope === 'andLater') {
     return scheduled;
   }
-  const {timeZone} = requireFound(
-    await docOf(db, 'clubs', clubId).get(),
-    'club',
-  );
+  const {timeZone} = await readClub(db, clubId);
   return scheduled.filter(session => shareWeekday(session, opened, timeZone));
 }
 
@@ -73,7 +70,7 @@ async function readRevision(
   opened: Session,
   changes: Revision['changes'],
 ): Promise<Revision> {
-  const club = requireActiveClub(await docOf(db, 'clubs', opened.clubId).get());
+  const club = requireActive(await readClub(db, opened.clubId));
   const coaching =
     changes.coachId === undefined
       ? undefined

@@ -9,11 +9,11 @@ import {
   type ClassType,
 } from '../../../src/domain/schedule/classType';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub, requireActive} from '../core/clubs';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
-import {requireActiveClub} from './activeClub';
 
 async function copyToUpcomingSessions(
   {db, clock, rosters}: Context,
@@ -50,7 +50,7 @@ export const saveClassType: Handler<'saveClassType'> = async (
 
   const saved = await db.runTransaction(async transaction => {
     const [club, own, atClub] = await Promise.all([
-      transaction.get(docOf(db, 'clubs', input.clubId)),
+      readClub(db, input.clubId, transaction),
       transaction.get(docOf(db, 'classTypes', input.id)),
       transaction.get(
         collectionOf(db, 'classTypes').where('clubId', '==', input.clubId),
@@ -60,7 +60,7 @@ export const saveClassType: Handler<'saveClassType'> = async (
     if (stored && stored.clubId !== input.clubId) {
       throw new Refusal('not-allowed', 'That class belongs to another club.');
     }
-    requireActiveClub(club);
+    requireActive(club);
     const classType = {...input, archived: stored?.archived ?? false};
     requireRoomAmong(dataOf(atClub), classType);
     transaction.set(own.ref, classType);

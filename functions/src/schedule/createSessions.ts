@@ -4,10 +4,10 @@ import {Refusal} from '../../../src/domain/refusal';
 import {newSessionsSchema} from '../../../src/domain/schedule/calls';
 import {planSessions, requireOffered} from '../../../src/domain/schedule/plan';
 import {requireStaff, requireWorksAt} from '../core/access';
+import {readClub, requireActive} from '../core/clubs';
 import {docOf, readExisting} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
-import {requireActiveClub} from './activeClub';
 import {readCoaching} from './coaches';
 import {findClashes} from './findClashes';
 
@@ -54,11 +54,11 @@ export const createSessions: Handler<'createSessions'> = async (
   const coaching = await readCoaching(db, plan.coachId ?? null, plan.clubId);
 
   return db.runTransaction(async transaction => {
-    const [storedClub, storedClass] = await Promise.all([
-      transaction.get(docOf(db, 'clubs', plan.clubId)),
+    const [club, storedClass] = await Promise.all([
+      readClub(db, plan.clubId, transaction),
       transaction.get(docOf(db, 'classTypes', plan.classTypeId)),
     ]);
-    const club = requireActiveClub(storedClub);
+    requireActive(club);
     const classType = requireOffered(storedClass.data(), club.id);
     const planned = planSessions(plan, {club, classType, coaching}, clock());
 
