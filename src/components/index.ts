@@ -1,8 +1,10 @@
 export {default as Badge, withCount} from './basics/Badge';
 export {default as Button} from './basics/Button';
 export {default as Chip} from './basics/Chip';
+export {default as Disc} from './basics/Disc';
 export {default as Icon, type IconName} from './basics/Icon';
 export {default as IconButton} from './basics/IconButton';
+export {default as Ordinal} from './basics/Ordinal';
 export {default as Tag} from './basics/Tag';
 export {default as Text} from './basics/Text';
 export {default as TextButton} from './basics/TextButton';

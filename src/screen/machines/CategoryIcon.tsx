@@ -1,6 +1,5 @@
-import {Icon, type IconName} from '../../components';
+import {Disc, Icon, type IconName} from '../../components';
 import type {MachineCategory} from '../../domain/machines/machine';
-import Disc from './Disc';
 
 const ICONS: Record<MachineCategory, IconName> = {
   strength: 'dumbbell',

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Card, Icon, Row, Tag} from '../../components';
+import {Card, Disc, Icon, Row, Tag} from '../../components';
 import type {Machine} from '../../domain/machines/machine';
 import {useClub} from '../../hooks/clubs/useClubs';
 import {useNow} from '../../hooks/useNow';
@@ -9,7 +9,6 @@ import {joinFacts} from '../../utils/joinFacts';
 import {CATEGORY_NAMES} from '../../utils/machineWording';
 import {space} from '../../utils/spacing';
 import CategoryIcon from './CategoryIcon';
-import Disc from './Disc';
 
 interface MachineFactsProps {
   machine: Machine;

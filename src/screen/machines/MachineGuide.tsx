@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text} from '../../components';
+import {Card, Disc, Icon, Ordinal, Text} from '../../components';
 import type {MachineDetails} from '../../domain/machines/machine';
 import {space} from '../../utils/spacing';
-import Disc from './Disc';
 
 type MachineGuideProps = Pick<MachineDetails, 'tips' | 'safety'>;
 
@@ -12,11 +11,7 @@ const MachineGuide = ({tips, safety}: MachineGuideProps) => (
       <Card title="How to use it">
         {tips.map((tip, index) => (
           <View key={index} accessible style={styles.line}>
-            <Disc>
-              <Text variant="bodyStrong" tone="primary">
-                {index + 1}
-              </Text>
-            </Disc>
+            <Ordinal index={index} />
             <Text style={styles.words}>{tip}</Text>
           </View>
         ))}

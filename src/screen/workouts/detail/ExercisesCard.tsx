@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {Card, EmptyState, Row, Rows} from '../../../components';
+import {Card, EmptyState, Ordinal, Row, Rows} from '../../../components';
 import {countOf} from '../../../domain/text';
 import type {Workout} from '../../../domain/workouts/workout';
 import {useQueuedEdits} from '../../../hooks/workouts/useStored';
 import {exerciseSummary} from '../../../utils/workoutWording';
-import Ordinal from '../Ordinal';
 import {syncStatus} from '../sync/syncStatus';
 import WatchButton from '../WatchButton';
 

@@ -1,12 +1,11 @@
 import {memo, useEffect, useState} from 'react';
-import {IconButton, TextButton} from '../../../components';
+import {IconButton, Ordinal, TextButton} from '../../../components';
 import {
   exerciseSchema,
   type ExerciseValues,
 } from '../../../domain/workouts/form';
 import {exerciseSummary} from '../../../utils/workoutWording';
 import FoldingCard from '../FoldingCard';
-import Ordinal from '../Ordinal';
 import AmountFields from './AmountFields';
 import ExerciseNameField from './ExerciseNameField';
 import {useExerciseFields} from './useExerciseFields';

@@ -2,6 +2,7 @@ import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {
   HeroCard,
   IconButton,
+  Ordinal,
   Row,
   Rows,
   ScrollFrame,
@@ -21,7 +22,6 @@ import {
   logLengthText,
   SYNCS_LATER,
 } from '../../../utils/workoutWording';
-import Ordinal from '../Ordinal';
 import WatchButton from '../WatchButton';
 
 /** A log never changes, so the route carries it whole and nothing is fetched. */

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {Ordinal} from '../../../components';
 import {
   adjustSet,
   isDone,
@@ -9,7 +10,6 @@ import {
 } from '../../../domain/workouts/run';
 import {progressText} from '../../../utils/workoutWording';
 import FoldingCard from '../FoldingCard';
-import Ordinal from '../Ordinal';
 import WatchButton from '../WatchButton';
 import SetRow from './SetRow';
 

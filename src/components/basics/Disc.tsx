@@ -4,12 +4,13 @@ import {usePalette} from '../../utils/palette';
 import {radius} from '../../utils/spacing';
 
 interface DiscProps {
+  fill?: 'inset' | 'success';
   children: ReactNode;
 }
 
-/** A round backing for a step's number or a category's icon. */
-const Disc = ({children}: DiscProps) => (
-  <View style={[styles.disc, {backgroundColor: usePalette().inset}]}>
+/** A round backing for a number or an icon. */
+const Disc = ({fill = 'inset', children}: DiscProps) => (
+  <View style={[styles.disc, {backgroundColor: usePalette()[fill]}]}>
     {children}
   </View>
 );
@@ -18,8 +19,8 @@ export default Disc;
 
 const styles = StyleSheet.create({
   disc: {
-    minWidth: 36,
-    minHeight: 36,
+    minWidth: 32,
+    minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
