@@ -1,6 +1,6 @@
 import {useBackend} from '../../core/dependencies';
 import type {Session} from '../../domain/booking/session';
-import {HOUR} from '../../domain/time';
+import {startOfHour} from '../../domain/time';
 import {liveSessionsEndingAfter} from '../../services/desk';
 import type {LoadableList} from '../../utils/loadable';
 import {useLive} from '../data/useLive';
@@ -12,9 +12,8 @@ const NOT_STARTED_SHOWN = 2;
 export function useNextSessions(clubId: string): LoadableList<Session> {
   const now = useNow();
   // A desk leaves the console open all day, so the query moves on each hour.
-  const thisHour = now - (now % HOUR);
   const source = useLive(
-    liveSessionsEndingAfter(useBackend(), clubId, thisHour),
+    liveSessionsEndingAfter(useBackend(), clubId, startOfHour(now)),
   );
   const sessions = source.data
     ?.filter(({endsAt}) => endsAt > now)
