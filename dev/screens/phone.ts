@@ -1,7 +1,9 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Locator, Page} from 'playwright-core';
+import {addDays, dateAt, formatDate} from '../../src/domain/time';
 import {fromRoot} from '../paths';
+import {clubs} from '../seed/clubs';
 import {PASSWORD} from '../seed/logins';
 import {stillPicture} from './stillPicture';
 
@@ -42,6 +44,11 @@ export class Phone {
     await this.press('Sign in');
   }
 
+  async signOut(): Promise<void> {
+    await this.openSection('Sign out');
+    await this.press('Yes, sign out');
+  }
+
   async press(name: Name): Promise<void> {
     await firstVisible(this.controls(name)).click();
   }
@@ -51,6 +58,24 @@ export class Phone {
       .getByLabel(label, {exact: true})
       .and(this.page.locator('input, textarea'));
     await firstVisible(fields).fill(text);
+  }
+
+  /** `value` is YYYY-MM-DD or HH:mm. */
+  async pickDateTime(label: Name, value: string): Promise<void> {
+    await this.press(label);
+    await this.fill('Picked value', value);
+    await this.press('Done');
+  }
+
+  /** Presses a tab of the day strip, counting from today at Riverside. */
+  async openDay(daysAhead: number): Promise<void> {
+    const today = dateAt(Date.now(), clubs.riverside.timeZone);
+    await this.press(formatDate(addDays(today, daysAhead), 'dddd D MMMM'));
+  }
+
+  async scan(code: string): Promise<void> {
+    await this.fill('Simulated QR code', code);
+    await this.page.keyboard.press('Enter');
   }
 
   async see(text: Name): Promise<void> {

@@ -28,8 +28,7 @@ export default async function (phone: Phone): Promise<void> {
   await phone.press('Details of the latest result');
   await phone.shot('assessments-result');
   await phone.press('Back');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 
   await bookFirstAssessment(phone);
 }

@@ -1,12 +1,5 @@
-import {addDays, dateAt, formatDate} from '../../../src/domain/time';
-import {clubs} from '../../seed/clubs';
 import {logins} from '../../seed/logins';
 import type {Phone} from '../phone';
-
-function dayTab(daysAhead: number): string {
-  const today = dateAt(Date.now(), clubs.riverside.timeZone);
-  return formatDate(addDays(today, daysAhead), 'dddd D MMMM');
-}
 
 async function giveUpASpot(phone: Phone): Promise<void> {
   await phone.signIn(logins.friend.email);
@@ -15,8 +8,7 @@ async function giveUpASpot(phone: Phone): Promise<void> {
   await phone.shot('cancel-question');
   await phone.press('Yes, cancel');
   await phone.see('Booking cancelled');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 }
 
 export default async function (phone: Phone): Promise<void> {
@@ -32,7 +24,7 @@ export default async function (phone: Phone): Promise<void> {
   await phone.shot('menu');
   await phone.press('Timetable');
 
-  await phone.press(dayTab(1));
+  await phone.openDay(1);
   await phone.shot('timetable');
   await phone.press(/Barbell Basics/);
   await phone.shot('session-full');

@@ -1,21 +1,13 @@
-import {addDays, dateAt, formatDate} from '../../../src/domain/time';
-import {clubs} from '../../seed/clubs';
 import {logins} from '../../seed/logins';
 import type {Phone} from '../phone';
 
-async function startRunAt(phone: Phone, time: string): Promise<void> {
-  await phone.press('First slot at');
-  await phone.fill('Picked value', time);
-  await phone.press('Done');
-}
-
 async function publishSlots(phone: Phone): Promise<void> {
   await phone.press('Publish slots');
-  await startRunAt(phone, '11:00');
+  await phone.pickDateTime('First slot at', '11:00');
   await phone.press('Publish');
   await phone.see(/overlaps your/);
   await phone.shot('coach-publish-overlap');
-  await startRunAt(phone, '16:00');
+  await phone.pickDateTime('First slot at', '16:00');
   await phone.press('Publish');
   await phone.see(/4 slots published/);
 }
@@ -42,11 +34,10 @@ async function enterResult(phone: Phone): Promise<void> {
 }
 
 export default async function (phone: Phone): Promise<void> {
-  const tomorrow = addDays(dateAt(Date.now(), clubs.riverside.timeZone), 1);
   await phone.signIn(logins.coach.email);
   await phone.openSection('Coach console');
   await phone.shot('coach-empty-day');
-  await phone.press(formatDate(tomorrow, 'dddd D MMMM'));
+  await phone.openDay(1);
   await phone.shot('coach-console');
 
   await publishSlots(phone);

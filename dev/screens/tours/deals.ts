@@ -54,8 +54,7 @@ async function manageDeals(phone: Phone): Promise<void> {
 export default async function (phone: Phone): Promise<void> {
   await phone.signIn(logins.member.email);
   await browseDeals(phone);
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 
   await phone.signIn(logins.admin.email);
   await phone.openSection('Network admin');

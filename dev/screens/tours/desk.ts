@@ -1,7 +1,5 @@
 import {fullName} from '../../../src/domain/account/user';
 import {passCodeOf} from '../../../src/domain/desk/pass';
-import {DAY, formatInstant} from '../../../src/domain/time';
-import {clubs} from '../../seed/clubs';
 import {logins} from '../../seed/logins';
 import {everyone} from '../../seed/people';
 import type {Phone} from '../phone';
@@ -30,11 +28,6 @@ async function letToastPass(phone: Phone, name: string): Promise<void> {
   await phone.page.getByRole('button', {name}).waitFor({state: 'hidden'});
 }
 
-async function scan(phone: Phone, code: string): Promise<void> {
-  await phone.fill('Simulated QR code', code);
-  await phone.page.keyboard.press('Enter');
-}
-
 async function showThePass(phone: Phone): Promise<void> {
   await phone.signIn(logins.member.email);
   await phone.press('My pass');
@@ -44,8 +37,7 @@ async function showThePass(phone: Phone): Promise<void> {
   await phone.shot('pass-offline');
   await phone.setOffline(false);
   await phone.press('Back');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 }
 
 async function checkPeopleIn(phone: Phone): Promise<void> {
@@ -72,14 +64,14 @@ async function scanPasses(phone: Phone): Promise<void> {
   const expected = await firstExpected(phone);
   await phone.press('Scan passes');
   await phone.shot('scan-passes');
-  await scan(phone, passOf(WALK_IN));
+  await phone.scan(passOf(WALK_IN));
   await phone.see('Already in');
-  await scan(phone, 'https://example.com');
+  await phone.scan('https://example.com');
   await phone.see('not a member pass');
   await phone.shot('scan-passes-error');
-  await scan(phone, passOf(expected));
+  await phone.scan(passOf(expected));
   await phone.see(expected);
-  await scan(phone, passOf(NOT_BOOKED));
+  await phone.scan(passOf(NOT_BOOKED));
   await phone.see('Not booked');
   await phone.shot('scan-passes-results');
   await phone.press('Back');
@@ -91,13 +83,7 @@ async function bookForACaller(phone: Phone): Promise<void> {
   await phone.see('No upcoming bookings here');
   await phone.shot('member-empty');
   await phone.press('Book a class');
-  await phone.press(
-    formatInstant(
-      Date.now() + 2 * DAY,
-      clubs.riverside.timeZone,
-      'dddd D MMMM',
-    ),
-  );
+  await phone.openDay(2);
   await phone.see('Lunch HIIT');
   await phone.shot('book-for-member');
   await phone.press(/Lunch HIIT/);

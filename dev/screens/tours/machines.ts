@@ -11,11 +11,6 @@ async function openScanner(phone: Phone, permission: CameraPermission) {
   await phone.press('Scan machine');
 }
 
-async function scan(phone: Phone, text: string) {
-  await phone.fill('Simulated QR code', text);
-  await phone.page.keyboard.press('Enter');
-}
-
 /** Proves that the clip plays, and holds it still for a picture. */
 async function watchAMoment({page}: Phone) {
   await page.waitForFunction(
@@ -36,26 +31,25 @@ async function scanAsAMember(phone: Phone) {
   await phone.shot('scan-not-asked');
   await phone.press('Continue');
   await phone.shot('scan');
-  await scan(phone, 'https://example.com');
+  await phone.scan('https://example.com');
   await phone.shot('scan-not-a-label');
-  await scan(phone, 'M-LYO-99');
+  await phone.scan('M-LYO-99');
   await phone.see('No machine has the code');
   await phone.shot('machine-not-found');
   await phone.press('Try another code');
-  await scan(phone, 'M-LYO-1');
+  await phone.scan('M-LYO-1');
   await watchAMoment(phone);
   await phone.shot('machine');
   await phone.press('Back');
 
   await phone.setOffline(true);
-  await scan(phone, 'M-LYO-2');
+  await phone.scan('M-LYO-2');
   await phone.shot('machine-offline');
   await phone.setOffline(false);
   await watchAMoment(phone);
   await phone.press('Back');
   await phone.press('Back');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 }
 
 async function editAsStaff(phone: Phone) {

@@ -23,8 +23,7 @@ async function writeToTwoClubs(phone: Phone): Promise<void> {
   await phone.see('Message sent');
   await phone.see('Just now');
   await phone.shot('messages');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 }
 
 async function answerFromTheInbox(phone: Phone): Promise<void> {

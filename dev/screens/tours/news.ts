@@ -14,8 +14,7 @@ async function readTheNews(phone: Phone): Promise<void> {
   await phone.press(/Six new rowers.*windows/);
   await phone.shot('news-item');
   await phone.press('Back');
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
+  await phone.signOut();
 }
 
 async function publishAndRemove(phone: Phone): Promise<void> {

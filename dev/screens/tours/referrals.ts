@@ -1,11 +1,6 @@
 import {logins} from '../../seed/logins';
 import type {Phone} from '../phone';
 
-async function signOut(phone: Phone): Promise<void> {
-  await phone.openSection('Sign out');
-  await phone.press('Yes, sign out');
-}
-
 async function referAFriend(phone: Phone): Promise<void> {
   await phone.signIn(logins.member.email);
   await phone.openSection('Refer a friend');
@@ -48,13 +43,13 @@ async function takeADiscount(phone: Phone): Promise<void> {
 
 export default async function (phone: Phone): Promise<void> {
   await referAFriend(phone);
-  await signOut(phone);
+  await phone.signOut();
 
   await phone.signIn(logins.friend.email);
   await phone.openSection('Refer a friend');
   await phone.see('No discounts yet');
   await phone.shot('referral-empty');
-  await signOut(phone);
+  await phone.signOut();
 
   await phone.signIn(logins.staff.email);
   await phone.openSection('Staff console');

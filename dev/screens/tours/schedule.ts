@@ -3,14 +3,9 @@ import {clubs} from '../../seed/clubs';
 import {logins} from '../../seed/logins';
 import type {Phone} from '../phone';
 
+const DAYS_AHEAD = 5;
 const today = dateAt(Date.now(), clubs.riverside.timeZone);
-const firstDay = addDays(today, 5);
-
-async function pick(phone: Phone, label: string, value: string): Promise<void> {
-  await phone.press(label);
-  await phone.fill('Picked value', value);
-  await phone.press('Done');
-}
+const firstDay = addDays(today, DAYS_AHEAD);
 
 async function addAClass(phone: Phone): Promise<void> {
   await phone.press('Classes');
@@ -35,15 +30,15 @@ async function addAClass(phone: Phone): Promise<void> {
 
 async function planIt(phone: Phone): Promise<void> {
   await phone.press('Sessions');
-  await phone.press(formatDate(firstDay, 'dddd D MMMM'));
+  await phone.openDay(DAYS_AHEAD);
   await phone.shot('sessions');
   await phone.press('New session');
   await phone.press('Class');
   await phone.press('Mat Pilates');
-  await pick(phone, 'Start time', '18:00');
+  await phone.pickDateTime('Start time', '18:00');
   await phone.press(formatDate(firstDay, 'ddd'));
   await phone.press(formatDate(addDays(firstDay, 1), 'ddd'));
-  await pick(phone, 'Until', addDays(firstDay, 27));
+  await phone.pickDateTime('Until', addDays(firstDay, 27));
   await phone.shot('new-session');
   await phone.fill('Room', 'Loft');
   await phone.fill('Capacity', '201');
