@@ -153,9 +153,9 @@ service cloud.firestore {
           || (effort.loadKg is number && effort.loadKg >= 0 && effort.loadKg <= 500));
     }
 
-    // Rules cannot loop, and 30 exercises would pass their limit of 1,000
-    // expressions. So workouts and logs have the length of their list checked,
-    // and its first and last entries. Nobody but the owner reads either.
+    // Rules cannot loop, and their limit of 1,000 expressions has room for only
+    // three exercises checked in full. So the first is, and the others are held
+    // to a size. Nobody but the owner reads a workout.
     match /workouts/{id} {
       function isExercise(exercise) {
         return hasExactly(exercise, ['id', 'machineId', 'name', 'sets', 'reps', 'loadKg', 'durationSec', 'restSec'])
@@ -165,9 +165,28 @@ service cloud.firestore {
           && isWhole(exercise.restSec, 0, 600);
       }
 
+      // Joining fails on a nested list or map, which refuses those too.
+      function isSmall(exercise) {
+        return exercise.keys().concat(exercise.values()).join('').size() <= 500;
+      }
+
+      // In a shorter list, the places wrap around.
+      function areSmallAfterFirst(all, count) {
+        return isSmall(all[1 % count]) && isSmall(all[2 % count]) && isSmall(all[3 % count])
+          && isSmall(all[4 % count]) && isSmall(all[5 % count]) && isSmall(all[6 % count])
+          && isSmall(all[7 % count]) && isSmall(all[8 % count]) && isSmall(all[9 % count])
+          && isSmall(all[10 % count]) && isSmall(all[11 % count]) && isSmall(all[12 % count])
+          && isSmall(all[13 % count]) && isSmall(all[14 % count]) && isSmall(all[15 % count])
+          && isSmall(all[16 % count]) && isSmall(all[17 % count]) && isSmall(all[18 % count])
+          && isSmall(all[19 % count]) && isSmall(all[20 % count]) && isSmall(all[21 % count])
+          && isSmall(all[22 % count]) && isSmall(all[23 % count]) && isSmall(all[24 % count])
+          && isSmall(all[25 % count]) && isSmall(all[26 % count]) && isSmall(all[27 % count])
+          && isSmall(all[28 % count]) && isSmall(all[29 % count]);
+      }
+
       function areExercises(all) {
         return isListOfAtMost(all, 30)
-          && (all.size() == 0 || (isExercise(all[0]) && isExercise(all[all.size() - 1])));
+          && (all.size() == 0 || (isExercise(all[0]) && areSmallAfterFirst(all, all.size())));
       }
 
       function isValidWorkout(workout) {
@@ -194,6 +213,8 @@ service cloud.firestore {
         && isValidWorkout(request.resource.data);
     }
 
+    // A log's 600 sets are beyond that limit in any form, so it has the length
+    // of its list checked, and its first and last entries.
     match /workoutLogs/{id} {
       function isLoggedExercise(exercise) {
         return hasExactly(exercise, ['id', 'machineId', 'name', 'sets'])

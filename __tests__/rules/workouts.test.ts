@@ -39,6 +39,9 @@ const saveLog = (changes, who = 'owner') =>
     .doc('workoutLogs/monday')
     .set({...log, ...changes});
 const withExercise = changes => ({exercises: [anExercise(changes)]});
+const withSecond = changes => ({
+  exercises: [anExercise(), anExercise(changes)],
+});
 const withSets = sets => ({exercises: [{...log.exercises[0], sets}]});
 const [set] = log.exercises[0].sets;
 
@@ -91,9 +94,29 @@ test.each([
   ['a duration of 7201 s', withExercise({durationSec: 7201})],
   ['a rest of 601 s', withExercise({restSec: 601})],
   ['neither reps nor a duration', withExercise({reps: null})],
-  ['a bad last exercise', {exercises: [anExercise(), anExercise({sets: 0})]}],
+  ['a long field name in a later exercise', withSecond({['x'.repeat(500)]: 1})],
+  ['a list inside a later exercise', withSecond({sets: [1]})],
+  ['a map inside a later exercise', withSecond({sets: {count: 1}})],
+  ['a later exercise that is text', {exercises: [anExercise(), 'Squat']}],
 ])('a workout may not have %s', async (_, changes) => {
   await expectDenied(saveWorkout(changes));
+});
+
+test('an oversized exercise is refused in each of the 30 places', async () => {
+  const oversized = anExercise({name: 'x'.repeat(500)});
+
+  for (const place of largest.exercises.keys()) {
+    await expectDenied(
+      saveWorkout({exercises: largest.exercises.with(place, oversized)}),
+    );
+  }
+});
+
+// An update is the costliest write, and so the nearest to the limit on expressions.
+test('the largest workout may replace an earlier one', async () => {
+  await givenDocuments({'workouts/legs': workout});
+
+  await expectAllowed(saveWorkout({...largest, updatedAt: 2000}));
 });
 
 test('an earlier edit may not replace a later one', async () => {
