@@ -40,6 +40,7 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         `${support}/freshConnections.js`,
+        `${support}/webChannel.js`,
       ],
       setupFilesAfterEnv: [
         `${support}/nativeLibraries.js`,

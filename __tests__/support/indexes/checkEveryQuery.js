@@ -1,6 +1,7 @@
 // The emulator runs any query, while production refuses one without its index.
 // So every query that the app or a handler sends during a test is checked here.
 const {dirname} = require('node:path');
+const XMLHttpRequest = require('xhr2');
 const {indexes} = require('../../../firestore.indexes.json');
 const {missingIndex} = require('./missingIndex');
 
@@ -15,9 +16,9 @@ function check(request) {
   }
 }
 
-/** Each SDK builds its gRPC methods with its own copy of the proto loader. */
-function watchRequestsOf(sdk) {
-  const paths = [dirname(require.resolve(sdk))];
+/** The Admin SDK speaks gRPC, with methods that the proto loader builds. */
+function watchServer() {
+  const paths = [dirname(require.resolve('google-gax'))];
   const loader = require(require.resolve('@grpc/proto-loader', {paths}));
   const {fromJSON} = loader;
 
@@ -36,14 +37,34 @@ function watchRequestsOf(sdk) {
   };
 }
 
+/** The app posts its queries as form fields, and its counts as JSON. */
+function watchApp() {
+  const {fetch} = global;
+  global.fetch = async (request, options) => {
+    if (request.url?.includes('/Listen/')) {
+      const form = new URLSearchParams(await request.clone().text());
+      [...form]
+        .filter(([field]) => field.endsWith('___data__'))
+        .forEach(([, json]) => check(JSON.parse(json)));
+    }
+    return fetch(request, options);
+  };
+
+  const {send} = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (json) {
+    check(JSON.parse(json || '{}'));
+    return send.call(this, json);
+  };
+}
+
 function takeMissingIndexes() {
   const found = [...missing];
   missing.clear();
   return found;
 }
 
-watchRequestsOf('@firebase/firestore');
-watchRequestsOf('google-gax');
+watchServer();
+watchApp();
 
 afterEach(() => {
   const found = takeMissingIndexes();

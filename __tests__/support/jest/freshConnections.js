@@ -2,8 +2,8 @@
 // reuse one, so each request gets its own.
 const realFetch = global.fetch;
 
-global.fetch = (url, options = {}) => {
-  const headers = new global.Headers(options.headers);
-  headers.set('Connection', 'close');
-  return realFetch(url, {...options, headers});
+global.fetch = (resource, options) => {
+  const request = new global.Request(resource, options);
+  request.headers.set('Connection', 'close');
+  return realFetch(request);
 };

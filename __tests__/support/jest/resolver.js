@@ -1,12 +1,19 @@
 const reanimatedResolver = require('react-native-reanimated/jest/resolver');
 
-const FIREBASE_CLIENT = /^@?firebase\//;
-
-// Firebase reaches the emulators over Node's own network, so it and the Admin
-// SDK's dependencies need their Node builds.
-module.exports = (request, options) => {
-  const conditions = FIREBASE_CLIENT.test(request)
+function conditionsFor(request, asked = ['require', 'default']) {
+  // This build speaks WebChannel, as a phone does. The Node build speaks gRPC,
+  // whose live queries the emulator garbles now and then (firebase-tools#8654).
+  if (request === '@firebase/firestore') {
+    return ['browser', 'require'];
+  }
+  // The rest of Firebase, and the Admin SDK's packages, need their Node builds.
+  return /^@?firebase\//.test(request)
     ? ['node', 'require', 'default']
-    : ['node', ...(options.conditions ?? ['require', 'default'])];
-  return reanimatedResolver(request, {...options, conditions});
-};
+    : ['node', ...asked];
+}
+
+module.exports = (request, options) =>
+  reanimatedResolver(request, {
+    ...options,
+    conditions: conditionsFor(request, options.conditions),
+  });
