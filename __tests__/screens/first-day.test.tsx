@@ -1,3 +1,4 @@
+import {waitForPendingWrites} from 'firebase/firestore';
 import {PASSWORD} from '../../dev/seed/logins';
 import {makeFirstAdmin} from '../../functions/src/operator/makeFirstAdmin';
 import {DAY, formatInstant, HOUR} from '../../src/domain/time';
@@ -27,6 +28,13 @@ async function signUp(name) {
   return phone;
 }
 
+async function pickHarbourAndQuit(phone) {
+  await press('Harbour');
+  await see('Next bookings');
+  await waitForPendingWrites(phone.backend.db);
+  await phone.quit();
+}
+
 async function alexOpensTheFirstClub() {
   const phone = await signUp('Alex');
   await see('No club is open yet');
@@ -37,16 +45,12 @@ async function alexOpensTheFirstClub() {
   await fill('Short code', 'MRS');
   await fill('City', 'Marseille');
   await press('Save club');
-  await press('Harbour');
-  await see('Next bookings');
-  await phone.quit();
+  await pickHarbourAndQuit(phone);
 }
 
 async function joinTheClub(name) {
   const phone = await signUp(name);
-  await press('Harbour');
-  await see('Next bookings');
-  await phone.quit();
+  await pickHarbourAndQuit(phone);
 }
 
 async function alexMakesSamStaff() {
