@@ -54,10 +54,10 @@ const HABITS = [
 const ABSENCES = [0, 1, 0, 0, 2];
 const MORNING_ABSENCES = [2, 1, 0, 2, 1];
 
-function allowanceOf(user: User, bookings: Booking[]): Allowance {
+function allowanceOf(user: User, bookings: Booking[], now: Instant): Allowance {
   const holds = bookings
     .filter(({userId}) => userId === user.id)
-    .flatMap(booking => holdOf(booking) ?? []);
+    .flatMap(booking => holdOf(booking, now) ?? []);
   return {id: user.id, memberName: fullName(user), holds};
 }
 
@@ -111,7 +111,7 @@ function fill(planned: PlannedSession, turn: number, now: Instant): Roster {
   let roster: Roster = {
     session,
     bookings: [],
-    allowances: queue.map(user => allowanceOf(user, [])),
+    allowances: queue.map(user => allowanceOf(user, [], now)),
     notices: [],
   };
   for (const user of queue) {
@@ -148,7 +148,7 @@ export async function seedTimetable(
     storeAll(
       db,
       'allowances',
-      everyone.map(user => allowanceOf(user, upcoming)),
+      everyone.map(user => allowanceOf(user, upcoming, now)),
     ),
   ]);
 }

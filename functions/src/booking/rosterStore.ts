@@ -87,8 +87,8 @@ async function saveHolds(
   const moved = changed.filter(
     booking =>
       !isDeepStrictEqual(
-        holdOf(booking),
-        holdOf(bookingOf(before, booking.userId)),
+        holdOf(booking, now),
+        holdOf(bookingOf(before, booking.userId), now),
       ),
   );
   const unread = moved.filter(

@@ -1,5 +1,6 @@
-import {overlaps, type Instant} from '../time';
-import type {Booking} from './booking';
+import type {Instant} from '../time';
+import {holdOf, type Booking} from './booking';
+import {holdsOverlapping} from './policy';
 import type {Session} from './session';
 import {standingOf} from './standing';
 
@@ -11,8 +12,9 @@ export function alternativesAmong(
   bookings: Booking[],
   now: Instant,
 ): Session[] {
+  const holds = bookings.flatMap(booking => holdOf(booking, now) ?? []);
   return sessions
     .filter(session => standingOf(session, null, now) === 'open')
-    .filter(session => !bookings.some(booking => overlaps(booking, session)))
+    .filter(session => holdsOverlapping(holds, session, now).length === 0)
     .slice(0, MOST_OFFERED);
 }

@@ -84,17 +84,14 @@ export function addWalkIn(
       'This class is full. To free a spot, cancel for someone who is not coming.',
     );
   }
-  const walkIn = attended(newBooking(roster, userId, now));
-  if (existing?.state === 'waitlisted') {
-    return closeWaitlistGaps(withBookings(roster, [walkIn]));
-  }
 
   const {holds} = allowanceOf(roster, userId);
-  if (now < session.startsAt) {
-    requireRoomInDiary(holds, session, now);
-  } else {
+  if (now >= session.startsAt) {
     // A class under way is no future booking, so the limit does not apply.
-    requireNoOverlap(holds, session);
+    requireNoOverlap(holds, session, now);
+  } else if (existing?.state !== 'waitlisted') {
+    requireRoomInDiary(holds, session, now);
   }
-  return withBookings(roster, [walkIn]);
+  const walkIn = attended(newBooking(roster, userId, now));
+  return closeWaitlistGaps(withBookings(roster, [walkIn]));
 }

@@ -30,6 +30,8 @@ export interface Booking extends SessionSummary {
 export interface Hold extends Period {
   sessionId: string;
   className: string;
+  /** True for a waitlist place, false for a spot. */
+  waiting: boolean;
 }
 
 /**
@@ -39,7 +41,7 @@ export interface Hold extends Period {
 export interface Allowance {
   id: string;
   memberName: string;
-  /** Spots and waitlist places. Those that have ended go at the next change. */
+  /** Spots and waitlist places. Those that are over go at the next change. */
   holds: Hold[];
 }
 
@@ -61,12 +63,34 @@ export function hasSpot(booking: Booking): boolean {
   return isActive(booking) && booking.state !== 'waitlisted';
 }
 
-export function holdOf(booking: Booking | undefined): Hold | null {
+/** A spot lasts until the class ends. A waitlist place lapses at its start. */
+function isInForce(hold: Hold, now: Instant): boolean {
+  return now < (hold.waiting ? hold.startsAt : hold.endsAt);
+}
+
+/** Null for a booking that is cancelled, has lapsed or is over. */
+export function holdOf(
+  booking: Booking | undefined,
+  now: Instant,
+): Hold | null {
   if (!booking || !isActive(booking)) {
     return null;
   }
   const {sessionId, className, startsAt, endsAt} = booking;
-  return {sessionId, className, startsAt, endsAt};
+  const waiting = booking.state === 'waitlisted';
+  const hold = {sessionId, className, startsAt, endsAt, waiting};
+  return isInForce(hold, now) ? hold : null;
+}
+
+/** What the member still holds in other sessions. */
+export function holdsBesides(
+  holds: Hold[],
+  sessionId: string,
+  now: Instant,
+): Hold[] {
+  return holds.filter(
+    hold => hold.sessionId !== sessionId && isInForce(hold, now),
+  );
 }
 
 /** The member's holds once `booking` is stored. */
@@ -75,7 +99,7 @@ export function holdsAfter(
   booking: Booking,
   now: Instant,
 ): Hold[] {
-  const others = holds.filter(hold => hold.sessionId !== booking.sessionId);
-  const own = holdOf(booking);
-  return (own ? [...others, own] : others).filter(hold => hold.endsAt > now);
+  const others = holdsBesides(holds, booking.sessionId, now);
+  const own = holdOf(booking, now);
+  return own ? [...others, own] : others;
 }

@@ -1,6 +1,6 @@
 import {Refusal} from '../refusal';
 import {HOUR, MINUTE, overlaps, type Instant} from '../time';
-import type {Hold} from './booking';
+import {holdsBesides, type Hold} from './booking';
 import type {Session} from './session';
 
 export const BOOKING_WINDOW_MS = 168 * HOUR;
@@ -50,8 +50,22 @@ export function requireBookingOpened(session: Session, now: Instant): void {
   }
 }
 
-export function requireNoOverlap(holds: Hold[], session: Session): void {
-  const clash = holds.find(hold => overlaps(hold, session));
+export function holdsOverlapping(
+  holds: Hold[],
+  session: Session,
+  now: Instant,
+): Hold[] {
+  return holdsBesides(holds, session.id, now).filter(hold =>
+    overlaps(hold, session),
+  );
+}
+
+export function requireNoOverlap(
+  holds: Hold[],
+  session: Session,
+  now: Instant,
+): void {
+  const [clash] = holdsOverlapping(holds, session, now);
   if (clash) {
     throw new Refusal(
       'overlap',
@@ -65,7 +79,7 @@ export function requireRoomInDiary(
   session: Session,
   now: Instant,
 ): void {
-  const others = holds.filter(hold => hold.sessionId !== session.id);
+  const others = holdsBesides(holds, session.id, now);
   if (
     others.filter(hold => hold.startsAt > now).length >= MAX_FUTURE_BOOKINGS
   ) {
@@ -74,5 +88,5 @@ export function requireRoomInDiary(
       `The limit is ${MAX_FUTURE_BOOKINGS} upcoming bookings, waitlists included. Cancel one to book this class.`,
     );
   }
-  requireNoOverlap(others, session);
+  requireNoOverlap(holds, session, now);
 }
