@@ -65,6 +65,17 @@ export function undoCheckIn(roster: Roster, userId: string): Roster {
   return withBookings(roster, [{...booking, state}]);
 }
 
+/** For a class postponed so far that check-in is not open yet. Needs every booking. */
+export function undoEarlyCheckIns(roster: Roster, now: Instant): Roster {
+  if (isCheckInOpen(roster.session.startsAt, now)) {
+    return roster;
+  }
+  const bookedAgain = roster.bookings
+    .filter(booking => booking.state === 'attended')
+    .map((booking): Booking => ({...booking, state: 'booked'}));
+  return withBookings(roster, bookedAgain);
+}
+
 /** Gives a free spot to someone at the desk, and checks them in. Needs the waitlist. */
 export function addWalkIn(
   roster: Roster,

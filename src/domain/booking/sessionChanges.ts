@@ -1,6 +1,7 @@
 /** What staff and the sweep do to a whole session. Each needs every booking. */
 import {Refusal} from '../refusal';
 import type {Instant} from '../time';
+import {undoEarlyCheckIns} from './attendance';
 import {isActive, summaryOf, type Booking} from './booking';
 import {
   isLateCancellation,
@@ -78,7 +79,7 @@ export function editSession(
     ...booking,
     ...summaryOf(session),
   }));
-  const edited = {...roster, session, bookings};
+  const edited = undoEarlyCheckIns({...roster, session, bookings}, now);
   const told = changesTimeRoomOrCoach(roster.session, session)
     ? withNotice(edited, 'sessionChanged', bookings.filter(isActive))
     : edited;
