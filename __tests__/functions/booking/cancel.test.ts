@@ -1,5 +1,6 @@
 import {HOUR} from '../../../src/domain/time';
-import {givenMember, givenMembers} from '../../support/people';
+import {markNoShows} from '../../support/desk';
+import {givenMember, givenMembers, givenStaff} from '../../support/people';
 import {setNow, stored, withBrokenPush} from '../../support/server';
 import {bookInTurn, givenFullSession, inDays} from '../../support/sessions';
 
@@ -89,6 +90,56 @@ describe('cancelling just under 2 hours before the start', () => {
     await first.book(session);
 
     expect(await second.bookingOf(session)).toMatchObject({waitlistPos: 1});
+  });
+});
+
+describe('the late mark of a member who then joins the waitlist', () => {
+  const lateMark = async () => ({
+    late: (await holder.bookingOf(session)).late,
+    count: (await stored('sessions', session.id)).lateCancelCount,
+  });
+
+  beforeEach(async () => {
+    setNow(session.startsAt - HOUR);
+    await holder.cancel(session);
+    await bookInTurn([first, holder], session);
+  });
+
+  test('stays while they wait', async () => {
+    expect(await lateMark()).toEqual({late: true, count: 1});
+  });
+
+  test('stays when they leave it', async () => {
+    await holder.cancel(session);
+
+    expect(await lateMark()).toEqual({late: true, count: 1});
+  });
+
+  test('stays when their place lapses', async () => {
+    await markNoShows(session);
+
+    expect(await lateMark()).toEqual({late: true, count: 1});
+  });
+
+  test('goes when they claim a free spot', async () => {
+    await first.cancel(session);
+
+    expect(await holder.book(session)).toMatchObject({
+      state: 'booked',
+      late: false,
+    });
+  });
+
+  test('goes when they are promoted', async () => {
+    const staff = await givenStaff();
+
+    await staff.call('editSessions', {
+      sessionId: session.id,
+      scope: 'one',
+      capacity: 3,
+    });
+
+    expect(await lateMark()).toEqual({late: false, count: 0});
   });
 });
 

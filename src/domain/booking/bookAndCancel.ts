@@ -70,7 +70,9 @@ export function book(
   requireRoomInDiary(allowanceOf(roster, userId).holds, session, now);
 
   const spot = newBooking(roster, userId, now);
-  const booking = isFull ? atEndOfWaitlist(spot, session) : spot;
+  const booking = isFull
+    ? atEndOfWaitlist({...spot, late: existing?.late ?? false}, session)
+    : spot;
   const booked = withBookings(roster, [booking]);
   return by === 'staff'
     ? withNotice(booked, isFull ? 'waitlistedByStaff' : 'bookedByStaff', [
@@ -124,7 +126,7 @@ export function cancel(
   }
   requireNotEnded(session, now);
 
-  const late = countsAsLate(booking, by, now);
+  const late = booking.late || countsAsLate(booking, by, now);
   const without = withBookings(roster, [
     {...cancelled(booking, by, now), late},
   ]);

@@ -24,6 +24,7 @@ export interface Booking extends SessionSummary {
   createdAt: Instant;
   cancelledAt: Instant | null;
   cancelReason: CancelReason | null;
+  /** They gave up a spot late, and have not had one since. */
   late: boolean;
 }
 

@@ -77,7 +77,7 @@ export function cancelled(
 }
 
 function promoted(booking: Booking): Booking {
-  return {...booking, state: 'booked', waitlistPos: null};
+  return {...booking, state: 'booked', waitlistPos: null, late: false};
 }
 
 /** Adds or replaces bookings. The session's counters change only here. */
