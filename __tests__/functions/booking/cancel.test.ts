@@ -1,7 +1,7 @@
 import {HOUR} from '../../../src/domain/time';
 import {markNoShows} from '../../support/desk';
 import {givenMember, givenMembers, givenStaff} from '../../support/people';
-import {setNow, stored, withBrokenPush} from '../../support/server';
+import {now, setNow, stored, withBrokenPush} from '../../support/server';
 import {bookInTurn, givenFullSession, inDays} from '../../support/sessions';
 
 let session, holder, first, second;
@@ -31,6 +31,10 @@ describe('cancelling exactly 2 hours before the start', () => {
       state: 'booked',
       waitlistPos: null,
     });
+  });
+
+  test('dates their spot from now, which decides its reminder', async () => {
+    expect(await first.bookingOf(session)).toMatchObject({createdAt: now()});
   });
 
   test('moves the second in line up', async () => {

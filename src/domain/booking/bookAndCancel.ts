@@ -103,7 +103,7 @@ function passOnFreeSpot(roster: Roster, now: Instant): Roster {
   }
   return isLateCancellation(startsAt, now)
     ? withNotice(roster, 'spotOpened', waitlistOf(roster.bookings))
-    : promoteFromWaitlist(roster);
+    : promoteFromWaitlist(roster, now);
 }
 
 /**

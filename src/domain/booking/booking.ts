@@ -20,7 +20,7 @@ export interface Booking extends SessionSummary {
   memberName: string | null;
   state: BookingState;
   waitlistPos: number | null;
-  /** Starts again when someone on the waitlist claims a free spot. */
+  /** Starts again when someone on the waitlist gets a spot. */
   createdAt: Instant;
   cancelledAt: Instant | null;
   cancelReason: CancelReason | null;

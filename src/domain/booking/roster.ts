@@ -76,8 +76,14 @@ export function cancelled(
   };
 }
 
-function promoted(booking: Booking): Booking {
-  return {...booking, state: 'booked', waitlistPos: null, late: false};
+function promoted(booking: Booking, now: Instant): Booking {
+  return {
+    ...booking,
+    state: 'booked',
+    waitlistPos: null,
+    createdAt: now,
+    late: false,
+  };
 }
 
 /** Adds or replaces bookings. The session's counters change only here. */
@@ -137,8 +143,11 @@ export function closeWaitlistGaps(roster: Roster): Roster {
 }
 
 /** Gives each free spot to the next in line. Needs the whole waitlist. */
-export function promoteFromWaitlist(roster: Roster): Roster {
+export function promoteFromWaitlist(roster: Roster, now: Instant): Roster {
   const next = waitlistOf(roster.bookings).slice(0, spotsLeft(roster.session));
-  const filled = withBookings(roster, next.map(promoted));
+  const filled = withBookings(
+    roster,
+    next.map(booking => promoted(booking, now)),
+  );
   return withNotice(closeWaitlistGaps(filled), 'promoted', next);
 }

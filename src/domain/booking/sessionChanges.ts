@@ -88,7 +88,7 @@ export function editSession(
     isLateCancellation(session.startsAt, now);
   return now >= session.startsAt || leavesLateSpotOpen
     ? told
-    : promoteFromWaitlist(told);
+    : promoteFromWaitlist(told, now);
 }
 
 /** Safe to repeat. */

@@ -17,7 +17,7 @@ function remindersAhead(bookings: Booking[], clubs: Club[]): Reminder[] {
     .flatMap(booking => {
       const club = clubs.find(({id}) => id === booking.clubId);
       return club && booking.state === 'booked'
-        ? reminderFor(booking, club)
+        ? (reminderFor(booking, club) ?? [])
         : [];
     })
     .filter(({at}) => at > Date.now());
