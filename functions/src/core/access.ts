@@ -2,8 +2,11 @@
  * A token keeps its claims for an hour, so each check reads the live user
  * document too: demotion and deletion take effect at once.
  */
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {worksAt, type Role, type User} from '../../../src/domain/account/user';
+import type {Club} from '../../../src/domain/clubs/club';
 import {Refusal} from '../../../src/domain/refusal';
+import {readClub, requireActive} from './clubs';
 import type {Services} from './context';
 import {docOf} from './documents';
 import type {Caller} from './handler';
@@ -62,4 +65,18 @@ export function requireWorksAt(staff: User, clubId: string): void {
   if (!worksAt(staff, clubId)) {
     throw new Refusal('not-allowed', "Only that club's staff can do this.");
   }
+}
+
+/**
+ * A deactivated club's team can still wind up its own records, such as a last
+ * register or a reply. Whatever else staff do needs this. Gives the club.
+ */
+export async function requireWorksAtActive(
+  db: Firestore,
+  staff: User,
+  clubId: string,
+  transaction?: Transaction,
+): Promise<Club> {
+  requireWorksAt(staff, clubId);
+  return requireActive(await readClub(db, clubId, transaction));
 }

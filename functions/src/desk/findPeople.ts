@@ -7,7 +7,7 @@ import {
   personOf,
   type Person,
 } from '../../../src/domain/desk/person';
-import {requireStaff, requireWorksAt} from '../core/access';
+import {requireStaff, requireWorksAtActive} from '../core/access';
 import {collectionOf, dataOf} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -41,7 +41,7 @@ export const findPeople: Handler<'findPeople'> = async (
 ) => {
   const staff = await requireStaff(context, caller);
   const {clubId, search} = parseInput(peopleSearchSchema, data);
-  requireWorksAt(staff, clubId);
+  await requireWorksAtActive(context.db, staff, clubId);
 
   const users = collectionOf(context.db, 'users');
   const [local, anywhere] = await Promise.all([

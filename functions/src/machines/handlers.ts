@@ -7,8 +7,11 @@ import {
 } from '../../../src/domain/machines/calls';
 import type {Machine} from '../../../src/domain/machines/machine';
 import {machineCode} from '../../../src/domain/machines/machineCode';
-import {requireStaff, requireWorksAt} from '../core/access';
-import {readClub} from '../core/clubs';
+import {
+  requireStaff,
+  requireWorksAt,
+  requireWorksAtActive,
+} from '../core/access';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -18,8 +21,7 @@ const addMachine: Handler<'addMachine'> = async (context, caller, data) => {
   const {db} = context;
   const staff = await requireStaff(context, caller);
   const input = parseInput(newMachineSchema, data);
-  requireWorksAt(staff, input.clubId);
-  const club = await readClub(db, input.clubId);
+  const club = await requireWorksAtActive(db, staff, input.clubId);
   const sameRequest = collectionOf(db, 'machines')
     .where('clubId', '==', club.id)
     .where('requestId', '==', input.requestId)
@@ -52,7 +54,11 @@ function changeMachine(
       await transaction.get(docOf(db, 'machines', machineId)),
       'machine',
     );
-    requireWorksAt(staff, machine.clubId);
+    if (changes.retired) {
+      requireWorksAt(staff, machine.clubId);
+    } else {
+      await requireWorksAtActive(db, staff, machine.clubId, transaction);
+    }
     const catalogue = await readCatalogue(db, transaction, machine.clubId);
     return storeMachine(db, transaction, catalogue, {...machine, ...changes});
   });

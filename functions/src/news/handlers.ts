@@ -4,8 +4,11 @@ import {
   publicationSchema,
 } from '../../../src/domain/news/calls';
 import {corrected, published} from '../../../src/domain/news/newsItem';
-import {requireStaff, requireWorksAt} from '../core/access';
-import {readClub, requireActive} from '../core/clubs';
+import {
+  requireStaff,
+  requireWorksAt,
+  requireWorksAtActive,
+} from '../core/access';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -17,8 +20,7 @@ const publishNews: Handler<'publishNews'> = async (context, caller, data) => {
   const {db, clock} = context;
   const staff = await requireStaff(context, caller);
   const input = parseInput(publicationSchema, data);
-  requireWorksAt(staff, input.clubId);
-  requireActive(await readClub(db, input.clubId));
+  await requireWorksAtActive(db, staff, input.clubId);
 
   const ref = docOf(db, 'newsItems', input.id);
   await db.runTransaction(async transaction => {
@@ -39,7 +41,7 @@ const correctNews: Handler<'correctNews'> = async (context, caller, data) => {
   const ref = docOf(context.db, 'newsItems', id);
   await context.db.runTransaction(async transaction => {
     const item = requireFound(await transaction.get(ref), 'news item');
-    requireWorksAt(staff, item.clubId);
+    await requireWorksAtActive(context.db, staff, item.clubId, transaction);
     transaction.set(ref, corrected(item, draft));
   });
 };

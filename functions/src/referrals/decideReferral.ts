@@ -1,49 +1,52 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {User} from '../../../src/domain/account/user';
+import type {Club} from '../../../src/domain/clubs/club';
 import {referralChoiceSchema} from '../../../src/domain/referrals/calls';
 import {isNewDecision} from '../../../src/domain/referrals/decision';
 import {discountFor} from '../../../src/domain/referrals/discount';
 import type {Discount, Referral} from '../../../src/domain/referrals/referral';
 import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, formatDate} from '../../../src/domain/time';
-import {requireStaff, requireWorksAt} from '../core/access';
+import {requireStaff, requireWorksAtActive} from '../core/access';
 import {isAccountOpen} from '../core/accounts';
-import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 
-type ClubReferral = Referral & {clubId: string};
-
 async function requireClubReferral(
   db: Firestore,
   transaction: Transaction,
   staff: User,
   referralId: string,
-): Promise<ClubReferral> {
-  const {clubId, ...referral} = requireFound(
+): Promise<{referral: Referral; club: Club}> {
+  const referral = requireFound(
     await transaction.get(docOf(db, 'referrals', referralId)),
     'referral',
   );
-  if (!clubId) {
+  if (!referral.clubId) {
     throw new Refusal('not-allowed', 'This friend has no home club yet.');
   }
-  requireWorksAt(staff, clubId);
-  return {...referral, clubId};
+  const club = await requireWorksAtActive(
+    db,
+    staff,
+    referral.clubId,
+    transaction,
+  );
+  return {referral, club};
 }
 
 /** Gives the discount earned, or null when the referrer's account is gone. */
 async function confirm(
   {db, clock}: Services,
   transaction: Transaction,
-  referral: ClubReferral,
+  referral: Referral,
+  club: Club,
 ): Promise<Discount | null> {
-  const [hasFriend, hasReferrer, club] = await Promise.all([
+  const [hasFriend, hasReferrer] = await Promise.all([
     isAccountOpen(db, transaction, referral.refereeId),
     isAccountOpen(db, transaction, referral.referrerId),
-    readClub(db, referral.clubId, transaction),
   ]);
   if (!hasFriend) {
     throw new Refusal('closed', 'This friend has deleted their account.');
@@ -82,14 +85,14 @@ export const confirmReferral: Handler<'confirmReferral'> = async (
   const {referralId} = parseInput(referralChoiceSchema, data);
 
   const discount = await db.runTransaction(async transaction => {
-    const referral = await requireClubReferral(
+    const {referral, club} = await requireClubReferral(
       db,
       transaction,
       staff,
       referralId,
     );
     return isNewDecision(referral, 'confirmed', staff.id)
-      ? confirm(context, transaction, referral)
+      ? confirm(context, transaction, referral, club)
       : null;
   });
   if (discount) {
@@ -107,7 +110,7 @@ export const rejectReferral: Handler<'rejectReferral'> = async (
   const {referralId} = parseInput(referralChoiceSchema, data);
 
   await db.runTransaction(async transaction => {
-    const referral = await requireClubReferral(
+    const {referral} = await requireClubReferral(
       db,
       transaction,
       staff,

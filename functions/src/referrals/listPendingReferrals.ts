@@ -6,7 +6,7 @@ import {
   type PendingReferral,
 } from '../../../src/domain/referrals/calls';
 import type {Referral} from '../../../src/domain/referrals/referral';
-import {requireStaff, requireWorksAt} from '../core/access';
+import {requireStaff, requireWorksAtActive} from '../core/access';
 import {collectionOf, dataOf, docOf} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -31,7 +31,7 @@ export const listPendingReferrals: Handler<'listPendingReferrals'> = async (
   const {db} = context;
   const staff = await requireStaff(context, caller);
   const {clubId, after} = parseInput(pendingPageSchema, data);
-  requireWorksAt(staff, clubId);
+  await requireWorksAtActive(db, staff, clubId);
 
   const newest = collectionOf(db, 'referrals')
     .where('clubId', '==', clubId)

@@ -1,7 +1,6 @@
 import {redemptionSchema} from '../../../src/domain/referrals/calls';
 import {redeem} from '../../../src/domain/referrals/discount';
-import {requireStaff, requireWorksAt} from '../core/access';
-import {readClub} from '../core/clubs';
+import {requireStaff, requireWorksAtActive} from '../core/access';
 import {docOf, requireFound} from '../core/documents';
 import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
@@ -15,8 +14,7 @@ export const redeemDiscount: Handler<'redeemDiscount'> = async (
   const {db, clock} = context;
   const staff = await requireStaff(context, caller);
   const {discountId, clubId, redemptionId} = parseInput(redemptionSchema, data);
-  requireWorksAt(staff, clubId);
-  const club = await readClub(db, clubId);
+  const club = await requireWorksAtActive(db, staff, clubId);
 
   const ref = docOf(db, 'discounts', discountId);
   await db.runTransaction(async transaction => {

@@ -8,7 +8,11 @@ import {
   requireRoomAmong,
   type ClassType,
 } from '../../../src/domain/schedule/classType';
-import {requireStaff, requireWorksAt} from '../core/access';
+import {
+  requireStaff,
+  requireWorksAt,
+  requireWorksAtActive,
+} from '../core/access';
 import {readClub, requireActive} from '../core/clubs';
 import type {Context} from '../core/context';
 import {collectionOf, dataOf, docOf, requireFound} from '../core/documents';
@@ -107,6 +111,7 @@ export const restoreClassType: Handler<'restoreClassType'> = async (
   const staff = await requireStaff(context, caller);
   const {classTypeId} = parseInput(classChoiceSchema, data);
   const ref = docOf(context.db, 'classTypes', classTypeId);
-  requireWorksAt(staff, requireFound(await ref.get(), 'class').clubId);
+  const {clubId} = requireFound(await ref.get(), 'class');
+  await requireWorksAtActive(context.db, staff, clubId);
   await ref.update({archived: false});
 };
