@@ -70,12 +70,11 @@ async function renameOnUpcomingClasses(
       .where('startsAt', '>', clock())
       .get(),
   ]);
-  for (const {sessionId} of dataOf(bookings)) {
-    await rosters.change(sessionId, {
-      userId: user.id,
-      apply: roster => withCurrentName(roster, user.id),
-    });
-  }
+  const booked = dataOf(bookings).map(({sessionId}) => ({id: sessionId}));
+  await rosters.changeEach(booked, {
+    userId: user.id,
+    apply: roster => withCurrentName(roster, user.id),
+  });
   const misnamed = dataOf(coached).filter(
     ({state, coachName}) =>
       state === 'scheduled' && coachName !== user.firstName,

@@ -2,14 +2,13 @@ import {Mutex} from 'async-mutex';
 import DataLoader from 'dataloader';
 import type {Roster} from '../../../src/domain/booking/roster';
 import type {Services} from '../core/context';
+import {changeEach} from './changeEach';
 import {commitChanges, type RosterChange} from './commitChanges';
-
-const SESSIONS_AT_ONCE = 20;
 
 /** Every change to a stored session or its bookings goes through here. */
 export interface RosterQueue {
   change(sessionId: string, change: RosterChange): Promise<Roster>;
-  /** A transaction for each session. A failure stops it part-way, so make the change safe to repeat. */
+  /** A transaction for each session. Some can fail while others are stored, so make the change safe to repeat. */
   changeEach(sessions: {id: string}[], change: RosterChange): Promise<void>;
 }
 
@@ -49,11 +48,11 @@ export function createRosterQueue(services: Services): RosterQueue {
 
   return {
     change: submit,
-    async changeEach(sessions, change) {
-      for (let start = 0; start < sessions.length; start += SESSIONS_AT_ONCE) {
-        const some = sessions.slice(start, start + SESSIONS_AT_ONCE);
-        await Promise.all(some.map(({id}) => submit(id, change)));
-      }
-    },
+    changeEach: (sessions, change) =>
+      changeEach(
+        services,
+        sessions.map(({id}) => id),
+        id => submit(id, change),
+      ),
   };
 }

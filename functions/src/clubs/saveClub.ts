@@ -84,14 +84,7 @@ async function cancelAllToCome(context: Context, clubId: string) {
   const sessions = dataOf(await unsettledSessions(db, clubId).get()).sort(
     (a, b) => a.startsAt - b.startsAt,
   );
-  const booked = sessions.filter(({bookedCount}) => bookedCount > 0);
-  const empty = sessions.filter(({bookedCount}) => bookedCount === 0);
-
-  // One at a time: they share members, whose allowances each would lock.
-  for (const {id} of booked) {
-    await rosters.change(id, cancelUnlessStarted);
-  }
-  await rosters.changeEach(empty, cancelUnlessStarted);
+  await rosters.changeEach(sessions, cancelUnlessStarted);
   await cancelFutureSlots(context, {clubId});
 }
 
