@@ -49,3 +49,55 @@ describe('after a check-in at 17:30 for 18:00', () => {
     expect(await member.bookingOf(session)).toMatchObject({state: 'attended'});
   });
 });
+
+describe('for a member who also has Yoga at 20:00', () => {
+  const warning = {
+    body: expect.stringContaining('It overlaps your booking for Yoga.'),
+  };
+  const noWarning = {body: expect.not.stringContaining('overlaps')};
+  let yoga;
+
+  beforeEach(async () => {
+    yoga = await givenSession({
+      name: 'Yoga',
+      room: 'Loft',
+      startsAt: inDays(1, '20:00'),
+    });
+    await member.book(yoga);
+  });
+
+  test('a move to 19:30 keeps both bookings', async () => {
+    await move({time: '19:30'});
+
+    expect(
+      await Promise.all([session, yoga].map(member.bookingOf)),
+    ).toMatchObject([{state: 'booked'}, {state: 'booked'}]);
+  });
+
+  test('the notice of a move to 19:30 names Yoga', async () => {
+    await move({time: '19:30'});
+
+    expect(member.pushes()).toMatchObject([warning]);
+  });
+
+  test('the notice of a class that now runs past 20:00 names Yoga', async () => {
+    await move({durationMin: 150});
+
+    expect(member.pushes()).toMatchObject([warning]);
+  });
+
+  test('a move to 19:00, back to back, warns of nothing', async () => {
+    await move({time: '19:00'});
+
+    expect(member.pushes()).toMatchObject([noWarning]);
+  });
+
+  test('the rest of the class are not warned', async () => {
+    const classmate = await givenMember();
+    await classmate.book(session);
+
+    await move({time: '19:30'});
+
+    expect(classmate.pushes()).toMatchObject([noWarning]);
+  });
+});

@@ -38,9 +38,9 @@ async function sendNotices(
 ): Promise<void> {
   const club = await readClub(db, session.clubId);
   await Promise.all(
-    notices.map(({kind, userIds}) => {
-      const {title, body} = wordNotice(kind, session, club);
-      return push.send(userIds, title, body, {
+    notices.map(notice => {
+      const {title, body} = wordNotice(notice, session, club);
+      return push.send(notice.userIds, title, body, {
         link: {to: 'session', id: session.id},
       });
     }),

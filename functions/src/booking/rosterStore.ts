@@ -5,6 +5,7 @@ import {
   bookingIdOf,
   holdOf,
   holdsAfter,
+  isActive,
   type Booking,
 } from '../../../src/domain/booking/booking';
 import {bookingOf, type Roster} from '../../../src/domain/booking/roster';
@@ -24,6 +25,8 @@ export interface RosterNeeds {
   userId?: string;
   /** Other people's bookings. The waitlist also comes whenever a spot is free. */
   others?: 'waitlist' | 'everyone';
+  /** The allowances of those others too. */
+  othersAllowances?: boolean;
 }
 
 function queryForOthers(
@@ -46,6 +49,17 @@ function queryForOthers(
     : null;
 }
 
+function readAllowances(
+  db: Firestore,
+  transaction: Transaction,
+  userIds: string[],
+) {
+  return readExisting(
+    transaction,
+    userIds.map(id => docOf(db, 'allowances', id)),
+  );
+}
+
 export async function loadRoster(
   db: Firestore,
   transaction: Transaction,
@@ -59,22 +73,25 @@ export async function loadRoster(
   const userIds = [...new Set(needs.flatMap(need => need.userId ?? []))];
   const othersQuery = queryForOthers(db, session, needs);
 
-  const [own, allowances, others] = await Promise.all([
+  const [own, ownAllowances, queried] = await Promise.all([
     readExisting(
       transaction,
       userIds.map(id => docOf(db, 'bookings', bookingIdOf(sessionId, id))),
     ),
-    readExisting(
-      transaction,
-      userIds.map(id => docOf(db, 'allowances', id)),
-    ),
+    readAllowances(db, transaction, userIds),
     othersQuery ? transaction.get(othersQuery).then(dataOf) : [],
   ]);
-  const bookings = [
-    ...own,
-    ...others.filter(({userId}) => !userIds.includes(userId)),
-  ];
-  return {session, bookings, allowances, notices: []};
+  const others = queried.filter(({userId}) => !userIds.includes(userId));
+  const holderIds = others.filter(isActive).map(({userId}) => userId);
+  const othersAllowances = needs.some(need => need.othersAllowances)
+    ? await readAllowances(db, transaction, holderIds)
+    : [];
+  return {
+    session,
+    bookings: [...own, ...others],
+    allowances: [...ownAllowances, ...othersAllowances],
+    notices: [],
+  };
 }
 
 async function saveHolds(
@@ -91,15 +108,12 @@ async function saveHolds(
         holdOf(bookingOf(before, booking.userId), now),
       ),
   );
-  const unread = moved.filter(
-    ({userId}) => !before.allowances.some(({id}) => id === userId),
-  );
+  const unread = moved
+    .map(({userId}) => userId)
+    .filter(userId => !before.allowances.some(({id}) => id === userId));
   const allowances = [
     ...before.allowances,
-    ...(await readExisting(
-      transaction,
-      unread.map(({userId}) => docOf(db, 'allowances', userId)),
-    )),
+    ...(await readAllowances(db, transaction, unread)),
   ];
 
   for (const {id, holds} of allowances) {

@@ -106,6 +106,7 @@ export const editSessions: Handler<'editSessions'> = async (
 
   const edit: RosterChange = {
     others: 'everyone',
+    othersAllowances: moved.length > 0,
     apply: (roster, now) =>
       editSession(roster, editFor(roster.session, revision), now),
   };

@@ -14,10 +14,18 @@ export type NoticeKind =
 export interface Notice {
   kind: NoticeKind;
   userIds: string[];
+  /** The names of their other classes that a changed session overlaps. */
+  overlapping?: string[];
+}
+
+function overlapWarning(classNames: string[]): string {
+  return classNames.length > 0
+    ? ` It overlaps your booking for ${classNames.join(' and for ')}. Cancel whichever you can't make.`
+    : '';
 }
 
 export function wordNotice(
-  kind: NoticeKind,
+  {kind, overlapping = []}: Notice,
   session: Session,
   club: Club,
 ): {title: string; body: string} {
@@ -39,7 +47,7 @@ export function wordNotice(
     case 'sessionChanged':
       return {
         title: 'Your class has changed',
-        body: `${name} is now ${when}, in ${session.room}${coach}.`,
+        body: `${name} is now ${when}, in ${session.room}${coach}.${overlapWarning(overlapping)}`,
       };
     case 'sessionCancelled':
       return {

@@ -3,7 +3,9 @@ import {Refusal} from '../refusal';
 import type {Instant} from '../time';
 import {undoEarlyCheckIns} from './attendance';
 import {isActive, summaryOf, type Booking} from './booking';
+import type {Notice} from './notices';
 import {
+  holdsOverlapping,
   isLateCancellation,
   NO_SHOW_AFTER_MS,
   requireNotEnded,
@@ -61,7 +63,33 @@ export function requireRoomForBooked(
   }
 }
 
-/** Safe to repeat. */
+function classesOverlapping(
+  {session, allowances}: Roster,
+  userId: string,
+  now: Instant,
+): string[] {
+  const holds = allowances.find(({id}) => id === userId)?.holds ?? [];
+  return holdsOverlapping(holds, session, now).map(hold => hold.className);
+}
+
+/** Whoever is now due in two classes at once keeps both, and is told so. */
+function withChangeNotices(roster: Roster, now: Instant): Roster {
+  const warnings: Notice[] = [];
+  const others: Booking[] = [];
+  for (const booking of roster.bookings.filter(isActive)) {
+    const {userId} = booking;
+    const overlapping = classesOverlapping(roster, userId, now);
+    if (overlapping.length > 0) {
+      warnings.push({kind: 'sessionChanged', userIds: [userId], overlapping});
+    } else {
+      others.push(booking);
+    }
+  }
+  const warned = {...roster, notices: [...roster.notices, ...warnings]};
+  return withNotice(warned, 'sessionChanged', others);
+}
+
+/** Safe to repeat. A change of time also needs every member's allowance. */
 export function editSession(
   roster: Roster,
   edit: SessionEdit,
@@ -81,7 +109,7 @@ export function editSession(
   }));
   const edited = undoEarlyCheckIns({...roster, session, bookings}, now);
   const told = changesTimeRoomOrCoach(roster.session, session)
-    ? withNotice(edited, 'sessionChanged', bookings.filter(isActive))
+    ? withChangeNotices(edited, now)
     : edited;
   const leavesLateSpotOpen =
     session.capacity <= roster.session.capacity &&
