@@ -78,3 +78,40 @@ test('two runs at once count a no-show once', async () => {
 
   expect(await stored('sessions', session.id)).toMatchObject({noShowCount: 1});
 });
+
+describe('when a whole page of earlier sessions fails to settle', () => {
+  const failure = new Error('Unreadable');
+  let failing, later, logError;
+
+  beforeEach(async () => {
+    failing = await Promise.all(Array.from({length: 20}, () => givenSession()));
+    later = await givenSession({startsAt: failing[0].startsAt + MINUTE});
+    logError = jest.fn();
+    const change = (id, rosterChange) =>
+      id === later.id
+        ? server.rosters.change(id, rosterChange)
+        : Promise.reject(failure);
+    setNow(later.startsAt + DAY);
+
+    await sweep({...server, logError, rosters: {change}});
+  });
+
+  test('the session behind them is settled', async () => {
+    expect(await stored('sessions', later.id)).toMatchObject({settled: true});
+  });
+
+  test('the log names a session that failed', () => {
+    expect(logError).toHaveBeenCalledWith(
+      expect.stringContaining(failing[0].id),
+      failure,
+    );
+  });
+
+  test('the next run tries them again', async () => {
+    await sweep(server);
+
+    expect(await stored('sessions', failing[0].id)).toMatchObject({
+      settled: true,
+    });
+  });
+});

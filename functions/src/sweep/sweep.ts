@@ -5,20 +5,29 @@ import {collectionOf} from '../core/documents';
 
 const PAGE_SIZE = 20;
 
+async function trySettling({rosters, logError}: Context, sessionId: string) {
+  try {
+    await rosters.change(sessionId, {others: 'everyone', apply: settle});
+  } catch (error) {
+    logError(`Session ${sessionId} could not be settled`, error);
+  }
+}
+
 /**
- * Settles every session that is due, however long ago: a missed run is made up
- * by the next, and runs that overlap do no harm.
+ * Settles every session that is due, however long ago: a missed run or a failed
+ * session is made up by the next run, and runs that overlap do no harm.
  */
-export async function sweep({db, clock, rosters}: Context): Promise<void> {
-  const due = collectionOf(db, 'sessions')
+export async function sweep(context: Context): Promise<void> {
+  const due = collectionOf(context.db, 'sessions')
     .where('settled', '==', false)
-    .where('startsAt', '<=', clock() - NO_SHOW_AFTER_MS)
+    .where('startsAt', '<=', context.clock() - NO_SHOW_AFTER_MS)
     .orderBy('startsAt')
     .limit(PAGE_SIZE);
 
-  let page;
-  do {
-    page = await due.get();
-    await rosters.changeEach(page.docs, {others: 'everyone', apply: settle});
-  } while (page.size === PAGE_SIZE);
+  let page = await due.get();
+  while (!page.empty) {
+    // Settling changes no allowance, so these do not contend.
+    await Promise.all(page.docs.map(({id}) => trySettling(context, id)));
+    page = await due.startAfter(page.docs.at(-1)).get();
+  }
 }
