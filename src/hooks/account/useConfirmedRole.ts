@@ -15,6 +15,8 @@ export function useConfirmedRole(user: User | null | undefined): Role {
     enabled: Boolean(user),
     placeholderData: keepPreviousData,
     networkMode: 'offlineFirst',
+    // No screen shows this failing, so nobody could ask to try again.
+    retry: true,
   });
   return commonRole(role, claimed);
 }

@@ -5,7 +5,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
+import type {Instant} from '../../domain/time';
 import {firstValue, type Live} from '../../services/firebase/live';
 import type {Loadable} from '../../utils/loadable';
 
@@ -23,21 +24,33 @@ export function useLiveWhile<Value>(
   active: boolean,
 ): Loadable<Value> {
   const client = useQueryClient();
-  const {data, error, refetch} = useQuery({
+  const query = useQuery({
     ...liveQueryOptions(live),
     enabled: active,
   });
-  const listening = active && !error;
+  const {data, error, refetch} = query;
+
+  // A listener outlasts a fetch that timed out, since the signal may return.
+  // Only its own error ends it, and then the next good fetch starts another.
+  const [endedAt, setEndedAt] = useState<Instant | null>(null);
+  const listening =
+    active && (endedAt === null || query.dataUpdatedAt > endedAt);
   const keyHash = hashKey(live.key);
 
   const listen = useEffectEvent(() =>
     live.watch(
       value => client.setQueryData(live.key, value),
-      // A listener ends at its first error. Fetching meets it too, and shows it.
-      () => refetch({cancelRefetch: false}),
+      () => {
+        setEndedAt(Date.now());
+        // If the error lasts, fetching meets it too, and shows it.
+        refetch({cancelRefetch: false});
+      },
     ),
   );
-  useEffect(() => (listening ? listen() : undefined), [listening, keyHash]);
+  useEffect(
+    () => (listening ? listen() : undefined),
+    [listening, keyHash, endedAt],
+  );
 
   return {data, error, refetch};
 }
