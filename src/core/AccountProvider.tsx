@@ -1,10 +1,11 @@
 import {QueryClient} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState, type ReactNode} from 'react';
+import {isSignedInAs} from '../services/auth';
 import {createAccountStorage} from '../services/offline/accountStorage';
 import {savedQueryOptions} from '../services/offline/savedQueries';
 import {AccountContext} from './account';
-import {useDevice} from './dependencies';
+import {useDependencies} from './dependencies';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -24,13 +25,15 @@ interface AccountProviderProps {
 
 /** Give it `key={userId}`: each account has its own cache and storage. */
 const AccountProvider = ({userId, children}: AccountProviderProps) => {
-  const device = useDevice();
+  const {backend, device} = useDependencies();
   const [account] = useState(() => ({
     userId,
     storage: createAccountStorage(device.storage, userId),
   }));
   const [client] = useState(createQueryClient);
-  const [persistOptions] = useState(() => savedQueryOptions(account.storage));
+  const [persistOptions] = useState(() =>
+    savedQueryOptions(account.storage, () => isSignedInAs(backend, userId)),
+  );
 
   return (
     <AccountContext value={account}>

@@ -22,6 +22,10 @@ export function watchSignedInId(
   return onAuthStateChanged(auth, user => onChange(user?.uid ?? null));
 }
 
+export function isSignedInAs({auth}: Backend, userId: string): boolean {
+  return auth.currentUser?.uid === userId;
+}
+
 export async function signIn(
   {auth}: Backend,
   {email, password}: Credentials,
