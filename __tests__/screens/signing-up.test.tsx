@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {PASSWORD} from '../../dev/seed/logins';
 import {fill, press, see, seeNo} from '../support/actions';
 import {launchApp} from '../support/app';
@@ -79,6 +80,18 @@ test('a sign-up cut off before its profile finishes at the next launch', async (
   await launchApp({email: 'zoe@spotwell.test'}, {device: phone.device});
 
   expect(await see('Pick your club')).toBeVisible();
+});
+
+test('signing out half-way leaves nothing that was typed on the phone', async () => {
+  const {device} = await launchApp();
+  await signUp({'Referral code': 'AAAAAAAA'});
+  await see(/We don't know this code/);
+
+  await press('Sign out');
+  await press('Yes, sign out');
+
+  await see('Welcome back');
+  await waitFor(() => expect([...device.storage.items.keys()]).toEqual([]));
 });
 
 test('the club search ignores case and accents', async () => {

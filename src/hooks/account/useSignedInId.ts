@@ -1,10 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useDependencies} from '../../core/dependencies';
 import {watchSignedInId} from '../../services/auth';
-import {
-  readLastAccount,
-  writeLastAccount,
-} from '../../services/offline/lastAccount';
+import {readLastAccount} from '../../services/offline/lastAccount';
+import {switchAccount} from '../../services/offline/switchAccount';
 
 /**
  * Null when signed out, undefined until known. On a weak network Auth can take
@@ -21,7 +19,7 @@ export function useSignedInId(): string | null | undefined {
     );
     return watchSignedInId(backend, userId => {
       setReported(userId);
-      writeLastAccount(device.storage, userId);
+      switchAccount(device, userId);
     });
   }, [backend, device]);
 

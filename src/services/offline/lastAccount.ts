@@ -1,6 +1,6 @@
 /**
- * Who was signed in when the app last ran. It only makes the launch quick, and
- * Auth has the last word, so a storage failure here is harmless.
+ * Who was signed in when the app last ran. It makes the launch quick and says
+ * whose data to clear. Auth has the last word, so a failure here stops nothing.
  */
 import type {KeyValueStorage} from '../device/types';
 

@@ -5,7 +5,9 @@
 import type {NewProfile} from '../../domain/account/calls';
 import type {KeyValueStorage} from '../device/types';
 
-const keyOf = (email: string) => `sign-up/${email}`;
+const PREFIX = 'sign-up/';
+
+const keyOf = (email: string) => PREFIX + email;
 
 export function writeSignUpDraft(
   storage: KeyValueStorage,
@@ -30,4 +32,11 @@ export function removeSignUpDraft(
   email: string,
 ): Promise<void> {
   return storage.removeItem(keyOf(email)).catch(() => {});
+}
+
+export async function removeEverySignUpDraft(
+  storage: KeyValueStorage,
+): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(keys.filter(key => key.startsWith(PREFIX)));
 }
