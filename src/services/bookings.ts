@@ -12,6 +12,8 @@ import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';
 
+export const UPCOMING_BOOKINGS_KEY = ['bookings', 'upcoming'];
+
 /** Well above what the booking limit lets anyone hold. */
 const MOST_UPCOMING = 20;
 
@@ -31,7 +33,7 @@ export function liveUpcomingBookings(
     limit(MOST_UPCOMING),
   );
   return {
-    key: ['bookings', 'upcoming'],
+    key: UPCOMING_BOOKINGS_KEY,
     watch: watchQuery(upcoming),
     save: 'always',
   };

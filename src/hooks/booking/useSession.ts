@@ -1,13 +1,27 @@
 import {useBackend} from '../../core/dependencies';
+import type {Booking} from '../../domain/booking/booking';
 import type {Session} from '../../domain/booking/session';
-import {liveSession} from '../../services/timetable';
+import {UPCOMING_BOOKINGS_KEY} from '../../services/bookings';
+import {liveSession, TIMETABLE_KEY} from '../../services/timetable';
 import type {Loadable} from '../../utils/loadable';
-import {useLive} from '../data/useLive';
-import {useSeenSessions} from './useTimetable';
+import {useListedCopy} from '../data/useListedCopy';
+import {useLiveItem} from '../data/useLiveItem';
 
-/** Starts from the timetable's copy, so a tapped row opens at once. */
+/** The latest that the phone has heard, be it from the timetable or a booking. */
 export function useSession(sessionId: string): Loadable<Session | null> {
-  const seen = useSeenSessions().find(({id}) => id === sessionId);
-  const session = useLive(liveSession(useBackend(), sessionId));
-  return session.data === undefined ? {...session, data: seen} : session;
+  const session = useLiveItem(
+    liveSession(useBackend(), sessionId),
+    TIMETABLE_KEY,
+    sessionId,
+  );
+  const booked = useListedCopy<Booking>(
+    UPCOMING_BOOKINGS_KEY,
+    booking => booking.sessionId === sessionId,
+  );
+
+  if (session.data && booked && booked.confirmedAt > session.confirmedAt) {
+    const {room, startsAt, endsAt} = booked.item;
+    return {...session, data: {...session.data, room, startsAt, endsAt}};
+  }
+  return session;
 }
