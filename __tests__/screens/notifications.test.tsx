@@ -70,20 +70,19 @@ test('someone who no longer coaches stays on their notifications', async () => {
   expect(await see('New assessment booking')).toBeVisible();
 });
 
-test('Mark all read marks them all', async () => {
-  await notify('One');
-  await notify('Two');
+test('Mark all read reaches those that the list has not loaded', async () => {
+  await Promise.all(
+    Array.from({length: 105}, (_, index) => notify(`Notice ${index}`)),
+  );
   await launchApp(member);
   await openSection('Notifications');
 
   await press('Mark all read');
 
-  await waitFor(async () =>
-    expect(await allStored('notifications')).toMatchObject([
-      {read: true},
-      {read: true},
-    ]),
-  );
+  await waitFor(async () => {
+    const all = await allStored('notifications');
+    expect(all.filter(({read}) => read)).toHaveLength(105);
+  });
 });
 
 test('the phone registers a device token for its member', async () => {

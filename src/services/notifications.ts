@@ -1,4 +1,11 @@
-import {limit, orderBy, query, where, writeBatch} from 'firebase/firestore';
+import {
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import type {Notification} from '../domain/push/notification';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
@@ -7,12 +14,21 @@ import {watchQuery, type Live} from './firebase/live';
 
 /** A badge says "9+" from here on. */
 const MOST_UNREAD = 10;
+const MARKED_AT_ONCE = 100;
 
 function newestFirst({db}: Backend, userId: string) {
   return query(
     collectionOf(db, 'notifications'),
     where('userId', '==', userId),
     orderBy('createdAt', 'desc'),
+  );
+}
+
+function unreadOf(backend: Backend, userId: string, count: number) {
+  return query(
+    newestFirst(backend, userId),
+    where('read', '==', false),
+    limit(count),
   );
 }
 
@@ -33,14 +49,9 @@ export function liveUnreadNotifications(
   backend: Backend,
   userId: string,
 ): Live<Notification[]> {
-  const unread = query(
-    newestFirst(backend, userId),
-    where('read', '==', false),
-    limit(MOST_UNREAD),
-  );
   return {
     key: ['notifications', 'unread'],
-    watch: watchQuery(unread),
+    watch: watchQuery(unreadOf(backend, userId, MOST_UNREAD)),
     save: 'always',
   };
 }
@@ -52,4 +63,19 @@ export function markNotificationsRead(
   const batch = writeBatch(db);
   ids.forEach(id => batch.update(docOf(db, 'notifications', id), {read: true}));
   return answered(batch.commit());
+}
+
+export async function markAllNotificationsRead(
+  backend: Backend,
+  userId: string,
+): Promise<void> {
+  const unread = unreadOf(backend, userId, MARKED_AT_ONCE);
+  const {docs} = await answered(getDocsFromServer(unread));
+  await markNotificationsRead(
+    backend,
+    docs.map(({id}) => id),
+  );
+  if (docs.length === MARKED_AT_ONCE) {
+    await markAllNotificationsRead(backend, userId);
+  }
 }

@@ -4,6 +4,7 @@ import {useBackend} from '../../core/dependencies';
 import {
   liveNotifications,
   liveUnreadNotifications,
+  markAllNotificationsRead,
   markNotificationsRead,
 } from '../../services/notifications';
 import {useLive} from '../data/useLive';
@@ -26,5 +27,13 @@ export function useMarkRead() {
   const backend = useBackend();
   return useMutation({
     mutationFn: (ids: string[]) => markNotificationsRead(backend, ids),
+  });
+}
+
+export function useMarkAllRead() {
+  const backend = useBackend();
+  const {userId} = useAccount();
+  return useMutation({
+    mutationFn: () => markAllNotificationsRead(backend, userId),
   });
 }

@@ -3,8 +3,10 @@ import type {Notification} from '../../domain/push/notification';
 import {useHomeClub} from '../../hooks/clubs/useClubs';
 import {useOnline} from '../../hooks/data/useOnline';
 import {
+  useMarkAllRead,
   useMarkRead,
   useNotifications,
+  useUnreadCount,
 } from '../../hooks/notifications/useNotifications';
 import {useNow} from '../../hooks/useNow';
 import {useOpenLink} from '../../navigation/useOpenLink';
@@ -17,8 +19,8 @@ const NotificationsScreen = () => {
   const {timeZone} = useHomeClub();
   const notifications = useNotifications();
   const markRead = useMarkRead();
-  const unreadIds =
-    notifications.data?.filter(({read}) => !read).map(({id}) => id) ?? [];
+  const markAllRead = useMarkAllRead();
+  const unreadCount = useUnreadCount();
 
   const open = ({id, read, link}: Notification) => {
     if (!read && online) {
@@ -29,16 +31,16 @@ const NotificationsScreen = () => {
 
   const markAll = {
     label: 'Mark all read',
-    disabled: !online,
-    onPress: () => markRead.mutate(unreadIds),
+    disabled: !online || markAllRead.isPending,
+    onPress: () => markAllRead.mutate(),
   };
 
   return (
     <ListFrame
       title="Notifications"
-      above={<InlineError error={markRead.error} />}
+      above={<InlineError error={markAllRead.error ?? markRead.error} />}
       heading="Latest"
-      headingAction={unreadIds.length > 0 ? markAll : undefined}
+      headingAction={unreadCount > 0 ? markAll : undefined}
       source={notifications}
       empty={{
         icon: 'bell-outline',
