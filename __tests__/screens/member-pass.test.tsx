@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {passCodeOf} from '../../src/domain/desk/pass';
 import {MINUTE} from '../../src/domain/time';
 import {qrPath} from '../../src/utils/qrPath';
@@ -75,6 +76,18 @@ describe('scanning from a booking list', () => {
 
     await see('Checked in');
     expect(screen.getAllByText('Lena Martin')).toHaveLength(1);
+  });
+
+  test('tells a screen reader the result', async () => {
+    await member.book(session);
+
+    await scanPassOf(member);
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Lena Martin. Checked in',
+      ),
+    );
   });
 
   test('says when the member is already in', async () => {

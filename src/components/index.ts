@@ -34,6 +34,7 @@ export {default as Sheet} from './controls/Sheet';
 export {default as SwitchRow} from './controls/SwitchRow';
 export {default as Tabs} from './controls/Tabs';
 
+export {default as AlertText} from './feedback/AlertText';
 export {
   default as ConfirmProvider,
   useConfirm,
@@ -44,6 +45,7 @@ export {default as InlineError} from './feedback/InlineError';
 export {default as Loaded} from './feedback/Loaded';
 export {default as Pending} from './feedback/Pending';
 export {default as Toasts, showPush, showSuccess} from './feedback/Toasts';
+export {useAnnouncement} from './feedback/useAnnouncement';
 
 export {default as CountryField} from './fields/CountryField';
 export {default as DateTimeField} from './fields/DateTimeField';

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -5,8 +6,9 @@ import {
 } from 'react-native';
 import {usePalette, type Tone} from '../../utils/palette';
 import {typeScale, type TextVariant} from '../../utils/typeScale';
+import {TextGrowthLimit} from './textGrowth';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;
@@ -20,8 +22,10 @@ const Text = ({
   ...props
 }: TextProps) => {
   const palette = usePalette();
+  const growthLimit = useContext(TextGrowthLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={growthLimit}
       {...props}
       style={[
         typeScale[variant],

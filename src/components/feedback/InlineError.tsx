@@ -3,8 +3,8 @@ import {asRefusal, isWorthRetrying} from '../../domain/refusal';
 import {usePalette} from '../../utils/palette';
 import {radius, space} from '../../utils/spacing';
 import Icon from '../basics/Icon';
-import Text from '../basics/Text';
 import TextButton from '../basics/TextButton';
+import AlertText from './AlertText';
 
 interface InlineErrorProps {
   /** Without one, nothing is drawn. */
@@ -23,14 +23,7 @@ const InlineError = ({error, onRetry}: InlineErrorProps) => {
     <View style={[styles.box, {backgroundColor: palette.inset}]}>
       <View style={styles.line}>
         <Icon name="alert-circle-outline" tone="error" size={20} />
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          tone="error"
-          style={styles.message}>
-          {refusal.message}
-        </Text>
+        <AlertText style={styles.message}>{refusal.message}</AlertText>
       </View>
       {onRetry && isWorthRetrying(refusal) && (
         <TextButton label="Try again" onPress={onRetry} />

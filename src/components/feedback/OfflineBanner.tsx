@@ -3,6 +3,7 @@ import {usePalette} from '../../utils/palette';
 import {radius, space} from '../../utils/spacing';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface OfflineBannerProps {
   note: string;
@@ -10,20 +11,14 @@ interface OfflineBannerProps {
 
 const OfflineBanner = ({note}: OfflineBannerProps) => {
   const palette = usePalette();
+  useAnnouncement(`Offline. ${note}`);
   return (
-    <View
-      accessible
-      aria-live="polite"
-      style={[styles.banner, {backgroundColor: palette.card}]}>
+    <View accessible style={[styles.banner, {backgroundColor: palette.card}]}>
       <Icon name="cloud-off-outline" tone="warning" size={20} />
-      <Text variant="bodyStrong" tone="warning" maxFontSizeMultiplier={1.5}>
+      <Text variant="bodyStrong" tone="warning">
         Offline
       </Text>
-      <Text
-        variant="caption"
-        tone="warning"
-        maxFontSizeMultiplier={1.5}
-        style={styles.note}>
+      <Text variant="caption" tone="warning" style={styles.note}>
         {note}
       </Text>
     </View>
@@ -39,6 +34,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginHorizontal: space.md,
     marginTop: space.md,
+    // Keeps cards that scroll up from touching it.
+    marginBottom: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: 10,
     borderRadius: radius.pill,

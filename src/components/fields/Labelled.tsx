@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../utils/spacing';
 import Text from '../basics/Text';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 
 export interface Labels {
   label: string;
@@ -15,23 +16,25 @@ interface LabelledProps extends Labels {
 }
 
 /** A label above a control, and its error below. */
-const Labelled = ({label, hint, error, children}: LabelledProps) => (
-  <View style={styles.field}>
-    <Text variant="bodyStrong" style={styles.label}>
-      {label}
-    </Text>
-    {children}
-    {error || hint ? (
-      <Text
-        aria-live="polite"
-        variant="caption"
-        tone={error ? 'error' : 'muted'}
-        style={styles.note}>
-        {error ?? hint}
+const Labelled = ({label, hint, error, children}: LabelledProps) => {
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <Text variant="bodyStrong" style={styles.label}>
+        {label}
       </Text>
-    ) : null}
-  </View>
-);
+      {children}
+      {error || hint ? (
+        <Text
+          variant="caption"
+          tone={error ? 'error' : 'muted'}
+          style={styles.note}>
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+};
 
 export default Labelled;
 

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useOnline} from '../../hooks/data/useOnline';
 import Button from '../basics/Button';
-import Text from '../basics/Text';
+import AlertText from '../feedback/AlertText';
 import InlineError from '../feedback/InlineError';
 import type {FrameOptions} from './Frame';
 import ScrollFrame from './ScrollFrame';
@@ -46,9 +46,10 @@ const FormFrame = <Values,>({
     <>
       <InlineError error={form.status} onRetry={submit} />
       {hasFieldErrors && (
-        <Text role="alert" variant="caption" tone="error" centered>
+        // The key has it announced again at each attempt.
+        <AlertText key={form.submitCount} centered>
           Check the fields marked in red.
-        </Text>
+        </AlertText>
       )}
       <Button
         label={submitLabel}

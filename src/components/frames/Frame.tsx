@@ -5,12 +5,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnline} from '../../hooks/data/useOnline';
 import {usePalette} from '../../utils/palette';
 import {radius, space} from '../../utils/spacing';
+import {TextGrowthLimit} from '../basics/textGrowth';
 import OfflineBanner from '../feedback/OfflineBanner';
 import Backdrop from './Backdrop';
 import Header from './Header';
 
 const BACKDROP_HEIGHT = 560;
 const BANNER_ALLOWANCE = 110;
+/** Header and footer do not scroll: any larger, they would fill a small phone. */
+const MOST_PINNED_TEXT_GROWTH = 1.5;
 
 export interface FrameOptions {
   title: string;
@@ -49,8 +52,10 @@ const Frame = ({
           Math.max(1, fontScale)
         }
       />
-      <Header title={title} trailing={trailing} />
-      {!online && <OfflineBanner note={offlineNote} />}
+      <TextGrowthLimit value={MOST_PINNED_TEXT_GROWTH}>
+        <Header title={title} trailing={trailing} />
+        {!online && <OfflineBanner note={offlineNote} />}
+      </TextGrowthLimit>
       {children}
       {footer && (
         <KeyboardStickyView offset={{opened: bottom}}>
@@ -62,7 +67,9 @@ const Frame = ({
               styles.footer,
               {backgroundColor: palette.card, paddingBottom: bottom + space.md},
             ]}>
-            {footer}
+            <TextGrowthLimit value={MOST_PINNED_TEXT_GROWTH}>
+              {footer}
+            </TextGrowthLimit>
           </View>
         </KeyboardStickyView>
       )}

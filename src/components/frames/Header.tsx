@@ -60,7 +60,6 @@ const Header = ({title, trailing}: HeaderProps) => {
           variant="header"
           tone="onHero"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
           style={styles.title}>
           {title}
         </Text>

@@ -21,6 +21,8 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>) {
   return {
     contentContainerStyle: {
       padding: space.md,
+      // The Offline banner brings most of this gap with it.
+      paddingTop: online ? space.md : space.xs,
       paddingBottom: bottom + space.md,
     },
     keyboardShouldPersistTaps: 'handled',

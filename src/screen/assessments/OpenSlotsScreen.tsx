@@ -64,7 +64,7 @@ const OpenSlotsScreen = () => {
   const footer = (
     <>
       <InlineError error={error} />
-      <Text aria-live="polite" variant="caption" tone="muted" centered>
+      <Text variant="caption" tone="muted" centered>
         {holdsAnother ? ONE_AT_A_TIME : choiceText(held ?? chosen, timeZone)}
       </Text>
       <Button

@@ -26,7 +26,7 @@ const ScanPassesScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
   }
 
   const renderScan = ({code, result, error}: PassScan) => (
-    <View aria-live="polite" style={styles.scan}>
+    <View style={styles.scan}>
       {!result && !error && (
         <ActivityIndicator aria-label="Checking the pass" />
       )}

@@ -1,5 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, Icon, InlineError, Text, type IconName} from '../../components';
+import {
+  Button,
+  Icon,
+  InlineError,
+  Text,
+  useAnnouncement,
+  type IconName,
+} from '../../components';
 import type {PassOutcome, PassResult} from '../../domain/desk/pass';
 import {useCall} from '../../hooks/data/useCall';
 import {useOnline} from '../../hooks/data/useOnline';
@@ -24,6 +31,7 @@ const ScannedMember = ({sessionId, result}: ScannedMemberProps) => {
   const adding = useCall('addWalkIn');
   const outcome = adding.isSuccess ? 'checkedIn' : result.outcome;
   const {label, icon, tone} = LOOKS[outcome];
+  useAnnouncement(`${result.name}. ${label}`);
 
   return (
     <>

@@ -1,4 +1,11 @@
-import {Button, Card, InlineError, SwitchRow, Text} from '../../components';
+import {
+  AlertText,
+  Button,
+  Card,
+  InlineError,
+  SwitchRow,
+  Text,
+} from '../../components';
 import {useUser} from '../../core/account';
 import {useDevice} from '../../core/dependencies';
 import {useUpdateProfile} from '../../hooks/account/useUpdateProfile';
@@ -31,10 +38,10 @@ const NotificationsCard = () => {
       <InlineError error={reminders.error} />
       {reminders.refused && (
         <>
-          <Text role="alert" variant="caption" tone="warning" centered>
+          <AlertText tone="warning" centered>
             This phone blocks notifications from Spotwell. Allow them in
             Settings, then turn reminders on.
-          </Text>
+          </AlertText>
           <Button
             label="Open Settings"
             look="outlined"
