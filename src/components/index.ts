@@ -68,7 +68,6 @@ export {default as Frame} from './frames/Frame';
 export {default as ListFrame} from './frames/ListFrame';
 export {default as PendingFrame} from './frames/PendingFrame';
 export {default as ScrollFrame} from './frames/ScrollFrame';
-export {useLeaveGuard} from './frames/useLeaveGuard';
 
 export {default as ResultCards} from './assessments/ResultCards';
 export {default as ResultFacts} from './assessments/ResultFacts';

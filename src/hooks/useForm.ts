@@ -1,24 +1,36 @@
-import {getIn, useFormik, yupToFormErrors, type FormikValues} from 'formik';
+import {
+  getIn,
+  useFormik,
+  yupToFormErrors,
+  type FormikContextType,
+  type FormikValues,
+} from 'formik';
 import type {Schema} from 'yup';
 import {asRefusal} from '../domain/refusal';
+import {useCloseScreen, type CloseScreen} from './useCloseScreen';
+
+export type Form<Values> = FormikContextType<Values> &
+  ReturnType<typeof useCloseScreen>;
 
 interface FormOptions<Values, Input> {
   schema: Schema<Input>;
   /** As they stand in the fields: numbers are text. */
   initialValues: Values;
-  onSubmit(input: Input): Promise<unknown>;
+  onSubmit(input: Input, close: CloseScreen): Promise<unknown>;
 }
 
 /**
- * Formik over a shared schema. `onSubmit` gets the cleaned input. Its refusal
- * goes under the field that it names, or else into the form's status.
+ * Formik over a shared schema. `onSubmit` gets the cleaned input, and a way to
+ * close the screen that passes the leave guard. Its refusal goes under the
+ * field that it names, or else into the form's status.
  */
 export function useForm<Values extends FormikValues, Input>({
   schema,
   initialValues,
   onSubmit,
-}: FormOptions<Values, Input>) {
-  return useFormik<Values>({
+}: FormOptions<Values, Input>): Form<Values> {
+  const {close, isClosing} = useCloseScreen();
+  const formik = useFormik<Values>({
     initialValues,
     validateOnMount: true,
     // So that the server's field error stays until something is changed.
@@ -30,7 +42,7 @@ export function useForm<Values extends FormikValues, Input>({
     onSubmit: async (values, {setFieldError, setStatus}) => {
       setStatus(undefined);
       try {
-        await onSubmit(schema.cast(values, {stripUnknown: true}));
+        await onSubmit(schema.cast(values, {stripUnknown: true}), close);
       } catch (error) {
         const refusal = asRefusal(error);
         if (refusal.field && getIn(values, refusal.field) !== undefined) {
@@ -41,4 +53,5 @@ export function useForm<Values extends FormikValues, Input>({
       }
     },
   });
+  return {...formik, close, isClosing};
 }

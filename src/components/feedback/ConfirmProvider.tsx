@@ -14,7 +14,8 @@ export interface Question {
   destructive?: boolean;
 }
 
-type Confirm = (question: Question) => Promise<boolean>;
+/** Aborting the signal withdraws the question, which then counts as declined. */
+type Confirm = (question: Question, signal?: AbortSignal) => Promise<boolean>;
 
 const [ConfirmContext, useConfirm] = createRequiredContext<Confirm>('Confirm');
 export {useConfirm};
@@ -29,9 +30,15 @@ const ConfirmProvider = ({children}: ConfirmProviderProps) => {
     Question & {resolve(sure: boolean): void}
   >();
 
-  const confirm = useCallback<Confirm>(question => {
+  const confirm = useCallback<Confirm>((question, signal) => {
     Keyboard.dismiss();
-    return new Promise(resolve => setAsked({...question, resolve}));
+    return new Promise(resolve => {
+      setAsked({...question, resolve});
+      signal?.addEventListener('abort', () => {
+        setAsked(open => (open?.resolve === resolve ? undefined : open));
+        resolve(false);
+      });
+    });
   }, []);
 
   const answer = (sure: boolean) => {

@@ -1,7 +1,8 @@
-import {FormikProvider, type FormikContextType} from 'formik';
+import {FormikProvider} from 'formik';
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useOnline} from '../../hooks/data/useOnline';
+import type {Form} from '../../hooks/useForm';
 import Button from '../basics/Button';
 import AlertText from '../feedback/AlertText';
 import InlineError from '../feedback/InlineError';
@@ -13,8 +14,7 @@ interface FormFrameProps<Values> extends Pick<
   FrameOptions,
   'title' | 'trailing'
 > {
-  /** From `useForm`. */
-  form: FormikContextType<Values>;
+  form: Form<Values>;
   submitLabel: string;
   destructive?: boolean;
   worksOffline?: boolean;
@@ -35,7 +35,7 @@ const FormFrame = <Values,>({
 }: FormFrameProps<Values>) => {
   const online = useOnline();
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
-  useLeaveGuard(form.dirty && !form.isSubmitting, onDiscard);
+  useLeaveGuard(form, onDiscard);
 
   const submit = () => {
     Keyboard.dismiss();

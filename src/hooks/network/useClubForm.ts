@@ -43,11 +43,8 @@ function deactivationQuestion({name}: Club): Question {
   };
 }
 
-/**
- * Edits the stored club, or a new one when there is none. `close` is not called
- * for an admin who deactivates their home club: the screen is gone by then.
- */
-export function useClubForm(stored: Club | undefined, close: () => void) {
+/** Edits the stored club, or a new one when there is none. */
+export function useClubForm(stored: Club | undefined) {
   const {settings} = useDependencies();
   const confirm = useConfirm();
   const saveClub = useCall('saveClub');
@@ -58,13 +55,14 @@ export function useClubForm(stored: Club | undefined, close: () => void) {
   return useForm({
     schema: clubSchema,
     initialValues,
-    onSubmit: async (club: Club) => {
+    onSubmit: async (club: Club, close) => {
       const deactivates = stored?.active && !club.active;
       if (deactivates && !(await confirm(deactivationQuestion(club)))) {
         return;
       }
-      await saveClub.mutateAsync(club, {onSuccess: close});
+      await saveClub.mutateAsync(club);
       showSuccess('Club saved');
+      close();
     },
   });
 }

@@ -44,8 +44,7 @@ function warningFor(
   return null;
 }
 
-/** `close` is not called for an admin who steps down: the screen is gone by then. */
-export function useRoleForm(person: Person, close: () => void) {
+export function useRoleForm(person: Person) {
   const isSelf = useUser().id === person.id;
   const {club} = useStaffClub();
   const confirm = useConfirm();
@@ -58,7 +57,7 @@ export function useRoleForm(person: Person, close: () => void) {
       role: person.role,
       staffClubId: person.staffClubId ?? club.id,
     },
-    onSubmit: async change => {
+    onSubmit: async (change, close) => {
       const next = positionOf(change.role, change.staffClubId);
       const warning = warningFor(person, next, isSelf);
       const sure =
@@ -69,8 +68,9 @@ export function useRoleForm(person: Person, close: () => void) {
           cancelLabel: 'Not now',
         }));
       if (sure) {
-        await setRole.mutateAsync(change, {onSuccess: close});
+        await setRole.mutateAsync(change);
         showSuccess('Role saved');
+        close();
       }
     },
   });

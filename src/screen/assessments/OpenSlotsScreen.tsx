@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
 import {useHomeClub} from '../../hooks/clubs/useClubs';
 import {useCall} from '../../hooks/data/useCall';
 import {useOnline} from '../../hooks/data/useOnline';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useNow} from '../../hooks/useNow';
 import {useOpenSection} from '../../navigation/useOpenSection';
 import {foreignZoneName} from '../../utils/dateWording';
@@ -40,7 +40,7 @@ function choiceText(
 }
 
 const OpenSlotsScreen = () => {
-  const navigation = useNavigation();
+  const {close} = useCloseScreen();
   const openSection = useOpenSection();
   const online = useOnline();
   const now = useNow();
@@ -58,7 +58,7 @@ const OpenSlotsScreen = () => {
 
   const onSuccess = () => {
     showSuccess('Assessment booked');
-    navigation.goBack();
+    close();
   };
 
   const footer = (

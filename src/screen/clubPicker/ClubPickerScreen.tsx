@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {showSuccess} from '../../components';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import HomeClubList from './HomeClubList';
 
 /** Changes the home club of a member who already has one. */
 const ClubPickerScreen = () => {
-  const navigation = useNavigation();
+  const {close} = useCloseScreen();
   const done = () => {
     showSuccess('Home club saved');
-    navigation.goBack();
+    close();
   };
   return <HomeClubList onPicked={done} />;
 };

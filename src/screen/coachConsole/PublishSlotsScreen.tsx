@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   Card,
@@ -22,7 +22,6 @@ import RunPreviewCard from './RunPreviewCard';
 const PublishSlotsScreen = ({
   route,
 }: StaticScreenProps<{date: CalendarDate}>) => {
-  const navigation = useNavigation();
   const {club} = useStaffClub();
   const publishing = useCall('publishSlots');
   const [runId] = useState(() => newId());
@@ -40,12 +39,12 @@ const PublishSlotsScreen = ({
       breakMin: '0',
       count: '4',
     },
-    onSubmit: async run => {
+    onSubmit: async (run, close) => {
       await publishing.mutateAsync(run);
       showSuccess(
         `${countOf(run.count, 'slot')} published for ${formatDate(run.date, 'ddd D MMM')}`,
       );
-      navigation.goBack();
+      close();
     },
   });
 

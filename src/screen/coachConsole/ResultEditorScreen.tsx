@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {
   Card,
   FormFrame,
@@ -35,15 +35,14 @@ type ResultEditorScreenProps = StaticScreenProps<{
 
 const ResultEditorScreen = ({route}: ResultEditorScreenProps) => {
   const {slot, result} = route.params;
-  const navigation = useNavigation();
   const saving = useCall('saveAssessmentResult');
   const form = useForm({
     schema: resultEntrySchema,
     initialValues: {slotId: slot.id, ...asTyped(result)},
-    onSubmit: async entry => {
+    onSubmit: async (entry, close) => {
       await saving.mutateAsync(entry);
       showSuccess(result ? 'Result corrected' : 'Result saved');
-      navigation.goBack();
+      close();
     },
   });
 

@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   Card,
@@ -37,7 +37,6 @@ type DealEditorScreenProps = StaticScreenProps<{deal?: Deal}>;
 
 const DealEditorScreen = ({route}: DealEditorScreenProps) => {
   const {deal} = route.params;
-  const navigation = useNavigation();
   const today = useAdminToday();
   const [initialValues] = useState(() => deal ?? blankDeal(today));
   // A deactivated club stays listed on its own deals, so it can be taken off.
@@ -48,10 +47,10 @@ const DealEditorScreen = ({route}: DealEditorScreenProps) => {
   const form = useForm({
     schema: dealSchema,
     initialValues,
-    onSubmit: async details => {
+    onSubmit: async (details, close) => {
       await saveDeal(details);
       showSuccess('Deal saved');
-      navigation.goBack();
+      close();
     },
   });
 

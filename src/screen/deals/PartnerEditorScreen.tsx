@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {Card, FormFrame, showSuccess, TextField} from '../../components';
 import {partnerSchema} from '../../domain/deals/calls';
@@ -12,16 +12,15 @@ type PartnerEditorScreenProps = StaticScreenProps<{partner?: Partner}>;
 
 const PartnerEditorScreen = ({route}: PartnerEditorScreenProps) => {
   const {partner} = route.params;
-  const navigation = useNavigation();
   const [id] = useState(newId);
   const {mutateAsync: savePartner} = useCall('savePartner');
   const form = useForm({
     schema: partnerSchema,
     initialValues: partner ?? {id, name: '', category: ''},
-    onSubmit: async details => {
+    onSubmit: async (details, close) => {
       await savePartner(details);
       showSuccess('Partner saved');
-      navigation.goBack();
+      close();
     },
   });
 

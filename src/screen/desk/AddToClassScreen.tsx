@@ -1,8 +1,9 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {InlineError, PeopleFinder, showSuccess, Tag} from '../../components';
 import type {Person} from '../../domain/desk/person';
 import {useCall} from '../../hooks/data/useCall';
 import {useOnline} from '../../hooks/data/useOnline';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {bookedForText} from '../../utils/deskWording';
 
 type AddToClassScreenProps = StaticScreenProps<{
@@ -13,7 +14,7 @@ type AddToClassScreenProps = StaticScreenProps<{
 
 const AddToClassScreen = ({route}: AddToClassScreenProps) => {
   const {sessionId, walkIn} = route.params;
-  const navigation = useNavigation();
+  const {close} = useCloseScreen();
   const online = useOnline();
   const adding = useCall('addWalkIn');
   const booking = useCall('bookForMember');
@@ -21,7 +22,7 @@ const AddToClassScreen = ({route}: AddToClassScreenProps) => {
 
   const finish = (message: string) => {
     showSuccess(message);
-    navigation.goBack();
+    close();
   };
   const addWalkIn = ({id, name}: Person) =>
     adding.mutate(

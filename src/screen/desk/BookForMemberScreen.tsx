@@ -17,6 +17,7 @@ import {useStaffClub} from '../../hooks/clubs/useStaffClub';
 import {useCall} from '../../hooks/data/useCall';
 import {useOnline} from '../../hooks/data/useOnline';
 import {useMemberBookings} from '../../hooks/desk/useDeskBookings';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useNow} from '../../hooks/useNow';
 import {useSelectedDay} from '../../hooks/useSelectedDay';
 import {dayName, foreignZoneName} from '../../utils/dateWording';
@@ -41,6 +42,7 @@ function bookingQuestion(
 const BookForMemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
   const {person} = route.params;
   const navigation = useNavigation();
+  const {close} = useCloseScreen();
   const confirm = useConfirm();
   const now = useNow();
   const {club} = useStaffClub();
@@ -61,7 +63,7 @@ const BookForMemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
         {
           onSuccess: booking => {
             showSuccess(bookedForText(booking));
-            navigation.goBack();
+            close();
           },
         },
       );

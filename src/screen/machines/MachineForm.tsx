@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Card, FormFrame, SelectField, TextField} from '../../components';
 import {machineDetailsSchema} from '../../domain/machines/calls';
@@ -31,16 +30,12 @@ const MachineForm = ({
   children,
   ...labels
 }: MachineFormProps) => {
-  const navigation = useNavigation();
   const form = useForm({
     schema: machineDetailsSchema,
     initialValues: {...initial, tips: initial.tips.join('\n')},
-    onSubmit: async details => {
+    onSubmit: async (details, close) => {
       await onSave(details);
-      // Back may have been pressed while the save was under way.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      close();
     },
   });
 

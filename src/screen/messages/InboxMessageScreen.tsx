@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {
   Card,
   FormFrame,
@@ -22,15 +22,14 @@ interface OpenMessageProps {
 }
 
 const OpenMessage = ({message}: OpenMessageProps) => {
-  const navigation = useNavigation();
   const sendReply = useCall('replyToMessage');
   const form = useForm({
     schema: replyDraftSchema,
     initialValues: {reply: ''},
-    onSubmit: async ({reply}) => {
+    onSubmit: async ({reply}, close) => {
       await sendReply.mutateAsync({id: message.id, reply});
       showSuccess('Reply sent');
-      navigation.goBack();
+      close();
     },
   });
   useMarkMessageRead(message);

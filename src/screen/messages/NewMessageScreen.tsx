@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {
   Card,
   FormFrame,
@@ -15,17 +14,16 @@ import {useForm} from '../../hooks/useForm';
 import {clubOption} from '../../utils/clubOption';
 
 const NewMessageScreen = () => {
-  const navigation = useNavigation();
   const {clubs} = useMembership();
   const homeClub = useHomeClub();
   const send = useSendMessage();
   const form = useForm({
     schema: messageDraftSchema,
     initialValues: {clubIds: [homeClub.id], subject: '', body: ''},
-    onSubmit: async draft => {
+    onSubmit: async (draft, close) => {
       await send(draft);
       showSuccess('Message sent');
-      navigation.goBack();
+      close();
     },
   });
   // A club that closes after being chosen stays listed, so it can be unticked.

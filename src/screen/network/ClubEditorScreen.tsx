@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {
   Card,
   CountryField,
@@ -16,11 +16,10 @@ import OpeningHoursCard from './OpeningHoursCard';
 import TimeZoneField from './TimeZoneField';
 
 const ClubEditorScreen = ({route}: StaticScreenProps<{clubId?: string}>) => {
-  const navigation = useNavigation();
   const stored = useMembership().clubs.find(
     ({id}) => id === route.params.clubId,
   );
-  const form = useClubForm(stored, () => navigation.goBack());
+  const form = useClubForm(stored);
 
   return (
     <FormFrame

@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {Card, FormFrame, SelectField, Text} from '../../components';
 import {ROLES} from '../../domain/account/user';
 import type {Person} from '../../domain/desk/person';
@@ -13,9 +13,8 @@ const ROLE_OPTIONS = ROLES.map(value => ({value, ...ROLE_WORDING[value]}));
 
 const RoleScreen = ({route}: StaticScreenProps<{person: Person}>) => {
   const {person} = route.params;
-  const navigation = useNavigation();
   const clubs = useActiveClubs();
-  const form = useRoleForm(person, () => navigation.goBack());
+  const form = useRoleForm(person);
   const {role} = form.values;
 
   return (

@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {
   Button,
   Card,
@@ -16,16 +16,10 @@ import NewsFields from './NewsFields';
 
 const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
   const {item} = route.params;
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const online = useOnline();
   const correct = useCall('correctNews');
   const remove = useCall('removeNews');
-
-  const leaveWith = (message: string) => {
-    showSuccess(message);
-    navigation.goBack();
-  };
 
   const form = useForm({
     schema: newsDraftSchema,
@@ -34,9 +28,10 @@ const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
       body: item.body,
       sendPush: item.pushRequest === 'failed',
     },
-    onSubmit: async draft => {
+    onSubmit: async (draft, close) => {
       await correct.mutateAsync({...draft, id: item.id});
-      leaveWith('News saved');
+      showSuccess('News saved');
+      close();
     },
   });
 
@@ -50,11 +45,14 @@ const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
       destructive: true,
     });
     if (sure) {
-      // Otherwise leaving would ask about edits to an item that is gone.
-      form.resetForm();
       remove.mutate(
         {id: item.id},
-        {onSuccess: () => leaveWith('News removed')},
+        {
+          onSuccess: () => {
+            showSuccess('News removed');
+            form.close();
+          },
+        },
       );
     }
   };

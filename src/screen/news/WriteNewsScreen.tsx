@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {FormFrame, showSuccess} from '../../components';
 import {newId} from '../../domain/ids';
@@ -9,16 +9,15 @@ import NewsFields from './NewsFields';
 
 const WriteNewsScreen = ({route}: StaticScreenProps<{clubId: string}>) => {
   const {clubId} = route.params;
-  const navigation = useNavigation();
   const [id] = useState(newId);
   const publish = useCall('publishNews');
   const form = useForm({
     schema: newsDraftSchema,
     initialValues: {title: '', body: '', sendPush: false},
-    onSubmit: async draft => {
+    onSubmit: async (draft, close) => {
       await publish.mutateAsync({...draft, id, clubId});
       showSuccess('News published');
-      navigation.goBack();
+      close();
     },
   });
 

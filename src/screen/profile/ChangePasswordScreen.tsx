@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {
   Card,
   FormFrame,
@@ -11,15 +10,14 @@ import {useChangePassword} from '../../hooks/profile/useChangePassword';
 import {useForm} from '../../hooks/useForm';
 
 const ChangePasswordScreen = () => {
-  const navigation = useNavigation();
   const changePassword = useChangePassword();
   const form = useForm({
     schema: passwordChangeSchema,
     initialValues: {currentPassword: '', password: ''},
-    onSubmit: async change => {
+    onSubmit: async (change, close) => {
       await changePassword(change);
       showSuccess('Password changed');
-      navigation.goBack();
+      close();
     },
   });
 

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {
   Card,
   DateTimeField,
@@ -24,7 +23,6 @@ import {clubOption} from '../../utils/clubOption';
 const TYPICAL_AGE_MONTHS = 30 * 12;
 
 const EditProfileScreen = () => {
-  const navigation = useNavigation();
   const {settings} = useDependencies();
   const user = useUser();
   const today = dateAt(useNow(), useHomeClub().timeZone);
@@ -41,10 +39,10 @@ const EditProfileScreen = () => {
       followedClubIds: followed.map(club => club.id),
     },
     // The country only says how to read the phone number, and is not stored.
-    onSubmit: async ({country, ...changes}) => {
+    onSubmit: async ({country, ...changes}, close) => {
       await update.mutateAsync(changes);
       showSuccess('Profile saved');
-      navigation.goBack();
+      close();
     },
   });
 

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Card, FormFrame, showSuccess, TextField} from '../../components';
 import type {Club} from '../../domain/clubs/club';
@@ -23,17 +22,16 @@ interface ClassFormProps {
 }
 
 const ClassForm = ({club, stored}: ClassFormProps) => {
-  const navigation = useNavigation();
   const saving = useCall('saveClassType');
   const [id] = useState(() => stored?.id ?? newId());
   const {name, description, durationMin, color} = stored ?? BLANK_CLASS;
   const form = useForm({
     schema: classDetailsSchema,
     initialValues: {name, description, color, durationMin: String(durationMin)},
-    onSubmit: async details => {
+    onSubmit: async (details, close) => {
       await saving.mutateAsync({...details, id, clubId: club.id});
       showSuccess('Class saved');
-      navigation.goBack();
+      close();
     },
   });
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {Card, FormFrame, SelectField, showSuccess} from '../../components';
 import type {Club} from '../../domain/clubs/club';
@@ -22,7 +22,6 @@ interface NewSessionFormProps {
 }
 
 const NewSessionForm = ({club, classes, date}: NewSessionFormProps) => {
-  const {navigate} = useNavigation();
   const creating = useCall('createSessions');
   const saveAfterClashCheck = useSaveAfterClashCheck(club.timeZone);
   const [id] = useState(newId);
@@ -38,14 +37,20 @@ const NewSessionForm = ({club, classes, date}: NewSessionFormProps) => {
       capacity: '',
       coachId: '',
     },
-    onSubmit: async plan => {
+    onSubmit: async (plan, close) => {
       const saved = await saveAfterClashCheck(allowClashes =>
         creating.mutateAsync({...plan, id, clubId: club.id, allowClashes}),
       );
       if (saved) {
         const dates = datesOf(plan);
         showSuccess(`${countOf(dates.length, 'session')} added`);
-        navigate('Sessions', {date: dates[0] ?? plan.date}, {pop: true});
+        close(
+          CommonActions.navigate(
+            'Sessions',
+            {date: dates[0] ?? plan.date},
+            {pop: true},
+          ),
+        );
       }
     },
   });

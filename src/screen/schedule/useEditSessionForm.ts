@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {showSuccess} from '../../components';
 import type {Session} from '../../domain/booking/session';
@@ -26,7 +25,6 @@ export function useEditSessionForm(
   scope: Scope,
   timeZone: string,
 ) {
-  const navigation = useNavigation();
   const editing = useCall('editSessions');
   const saveAfterClashCheck = useSaveAfterClashCheck(timeZone);
   const stored = detailsOf(session, timeZone);
@@ -35,7 +33,7 @@ export function useEditSessionForm(
   const form = useForm({
     schema: sessionDetailsSchema,
     initialValues: fieldsOf(before),
-    onSubmit: async after => {
+    onSubmit: async (after, close) => {
       const changes = changedDetails(before, after);
       const edit = {...changes, sessionId: session.id, scope};
       const saved = await saveAfterClashCheck(allowClashes =>
@@ -43,7 +41,7 @@ export function useEditSessionForm(
       );
       if (saved) {
         showSuccess('Changes saved');
-        navigation.goBack();
+        close();
       }
     },
   });

@@ -1,4 +1,4 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   Card,
@@ -29,7 +29,6 @@ const AddToWorkoutScreen = ({
   route,
 }: StaticScreenProps<{machineId: string; machineName: string}>) => {
   const {machineId, machineName} = route.params;
-  const navigation = useNavigation();
   const {data: workouts = [], error, refetch} = useWorkouts();
   const {saveWorkout} = useWorkoutActions();
   const [initialValues] = useState(() => ({
@@ -41,7 +40,7 @@ const AddToWorkoutScreen = ({
   const form = useForm({
     schema: addToWorkoutSchema,
     initialValues,
-    async onSubmit({workoutId, newName, exercise}) {
+    async onSubmit({workoutId, newName, exercise}, close) {
       const plan =
         workoutId === NEW_WORKOUT
           ? {id: newId(), name: newName, notes: '', exercises: []}
@@ -51,7 +50,7 @@ const AddToWorkoutScreen = ({
       }
       await saveWorkout(withExercise(plan, exercise));
       showSuccess(`Added to ${plan.name}`);
-      navigation.goBack();
+      close();
     },
   });
   const {inputProps} = useExerciseFields(

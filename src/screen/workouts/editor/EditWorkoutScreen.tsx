@@ -1,8 +1,4 @@
-import {
-  StackActions,
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import {StackActions, type StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   Card,
@@ -39,7 +35,6 @@ const REPLACE_NEWER: Question = {
 /** Give it NEW_WORKOUT as the id to create one. */
 const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
   const {workoutId} = route.params;
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const saved = useWorkout(workoutId).data ?? null;
   const {saveWorkout} = useWorkoutActions();
@@ -50,14 +45,14 @@ const EditWorkoutScreen = ({route}: StaticScreenProps<{workoutId: string}>) => {
   const form = useForm({
     schema: workoutSchema,
     initialValues,
-    async onSubmit(plan) {
+    async onSubmit(plan, close) {
       if (draft.isOutdated && !(await confirm(REPLACE_NEWER))) {
         return;
       }
       await saveWorkout(plan);
       draft.drop();
       showSuccess('Workout saved');
-      navigation.dispatch(StackActions.popTo('Workout', {workoutId: plan.id}));
+      close(StackActions.popTo('Workout', {workoutId: plan.id}));
     },
   });
   const draft = useDraft(workoutId, saved, form);
