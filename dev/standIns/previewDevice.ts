@@ -16,6 +16,7 @@ export const previewDevice: Device = {
   share,
   links,
   hideSplash: () => undefined,
+  keepAwake: () => () => undefined,
   DateTimeDialog: TypedDateTimeDialog,
   camera,
   VideoPlayer,

@@ -19,6 +19,7 @@ export interface TestDevice extends Device {
   video: TestVideo;
   reminders: MemoryReminders;
   splashHidden: boolean;
+  keptAwake: boolean;
 }
 
 /** An in-memory phone. Wrap a control in `act` when a rendered app hears it. */
@@ -33,6 +34,13 @@ export function createTestDevice(): TestDevice {
     splashHidden: false,
     hideSplash() {
       device.splashHidden = true;
+    },
+    keptAwake: false,
+    keepAwake() {
+      device.keptAwake = true;
+      return () => {
+        device.keptAwake = false;
+      };
     },
     DateTimeDialog: TypedDateTimeDialog,
     camera: createTestCamera(),

@@ -2,6 +2,7 @@ import BootSplash from 'react-native-bootsplash';
 import {camera} from './camera';
 import {clipboard} from './clipboard';
 import DateTimeDialog from './DateTimeDialog';
+import {keepAwake} from './keepAwake';
 import {links} from './links';
 import {network} from './network';
 import {reminders} from './reminders';
@@ -20,6 +21,7 @@ export const phoneDevice: Device = {
   hideSplash: () => {
     BootSplash.hide({fade: true});
   },
+  keepAwake,
   DateTimeDialog,
   camera,
   VideoPlayer,

@@ -115,6 +115,8 @@ export interface Device {
   share: Share;
   links: Links;
   hideSplash(): void;
+  /** Stops the screen from locking itself, until the result is called. */
+  keepAwake(): () => void;
   /** Open for as long as it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   camera: Camera;

@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {
   Button,
   HeroCard,
@@ -5,6 +6,7 @@ import {
   ScrollFrame,
   Text,
 } from '../../../components';
+import {useDevice} from '../../../core/dependencies';
 import {useWorkoutStore} from '../../../core/WorkoutStoreProvider';
 import {clockAt} from '../../../domain/time';
 import {countSets} from '../../../domain/workouts/log';
@@ -21,6 +23,7 @@ interface PlayerProps {
 }
 
 const Player = ({run}: PlayerProps) => {
+  const {keepAwake} = useDevice();
   const {timeZone} = useHomeClub();
   const {runs} = useWorkoutStore();
   const {finish, discard} = useEndRun(run);
@@ -28,6 +31,9 @@ const Player = ({run}: PlayerProps) => {
   const setsDone = countSets(done);
   const setsPlanned = countSets(run.exercises);
   const next = nextExercise(run);
+
+  // A locked phone pauses timers, so a rest would end without its buzz.
+  useFocusEffect(keepAwake);
 
   const footer = (
     <>
