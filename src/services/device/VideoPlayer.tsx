@@ -23,6 +23,9 @@ const VideoPlayer = ({
           onPlay();
         }
       }}
+      // These leave the member's own music playing, on iOS and on Android.
+      mixWithOthers="mix"
+      disableFocus
       onLoad={() => onReady()}
       onError={() => onError()}
       style={style}
