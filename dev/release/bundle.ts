@@ -13,6 +13,8 @@ export function makeBundle(platform: Platform, folder: string) {
     '--dev=false',
     // Gradle and Xcode also leave minifying to Hermes.
     '--minify=false',
+    // Metro's cache does not notice a change to babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${sourceMapFile}`,
     `--assets-dest=${folder}`,
