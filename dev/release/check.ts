@@ -5,6 +5,7 @@ import {checkAutolinking} from './autolinking';
 import {makeBundle} from './bundle';
 import {checkBytecode} from './bytecode';
 import {runCodegen} from './codegen';
+import {checkFunctions} from './functions';
 import {PLATFORMS, type Platform} from './platforms';
 import {checkSources} from './sources';
 
@@ -29,6 +30,8 @@ function checkPlatform(platform: Platform): void {
 
 try {
   PLATFORMS.forEach(checkPlatform);
+  checkFunctions();
+  console.log('functions: a copy installs and loads outside the repository');
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

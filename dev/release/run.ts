@@ -1,8 +1,9 @@
 import {spawnSync} from 'node:child_process';
 
 /** Returns what the command printed, and shows it only if the command fails. */
-export function run(command: string, args: string[]): string {
+export function run(command: string, args: string[], cwd?: string): string {
   const {error, status, stdout, stderr} = spawnSync(command, args, {
+    cwd,
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
