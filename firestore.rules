@@ -53,11 +53,11 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
 
-    match /users/{userId} {
-      function isActiveClub(clubId) {
-        return isId(clubId) && get(/databases/$(database)/documents/clubs/$(clubId)).data.active;
-      }
+    function isActiveClub(clubId) {
+      return isId(clubId) && get(/databases/$(database)/documents/clubs/$(clubId)).data.active;
+    }
 
+    match /users/{userId} {
       function areClubs(clubIds) {
         return clubIds is list && clubIds.size() <= 20
           && get(/databases/$(database)/documents/directory/clubs).data.clubs.keys().hasAll(clubIds);
@@ -268,9 +268,11 @@ service cloud.firestore {
       allow read: if isMe(resource.data.referrerId) || worksAt(resource.data.clubId);
     }
 
-    // Any club's desk can take a discount.
+    // Any active club's desk can take a discount.
     match /discounts/{id} {
-      allow read: if isMe(resource.data.userId) || hasRole(['staff', 'coach', 'admin']);
+      allow read: if isMe(resource.data.userId)
+        || hasRole(['admin'])
+        || (hasRole(['staff', 'coach']) && isActiveClub(get(myProfilePath()).data.staffClubId));
     }
 
     match /assessmentSlots/{id} {

@@ -1,5 +1,10 @@
 import {testAccess} from '../support/accessMatrix';
-import {as, expectAllowed, expectDenied} from '../support/rules';
+import {
+  as,
+  expectAllowed,
+  expectDenied,
+  givenDocuments,
+} from '../support/rules';
 
 testAccess('referrals', {
   document: {
@@ -28,6 +33,15 @@ testAccess('discounts', {
   listBy: 'userId',
   change: {state: 'available'},
   may: {get: OWNER_AND_ANY_DESK, list: OWNER_AND_ANY_DESK},
+});
+
+test("a deactivated club's staff may not read a member's discount", async () => {
+  await givenDocuments({
+    'clubs/oldTown': {active: false},
+    'discounts/earned': {userId: 'owner'},
+  });
+
+  await expectDenied(as('otherStaff').doc('discounts/earned').get());
 });
 
 const riversideReferrals = who =>
