@@ -51,6 +51,10 @@ export const RootStack = createNativeStackNavigator({
         Loading: {if: useIsLoading, screen: LoadingScreen},
         FinishSignUp: {if: useNeedsProfile, screen: FinishSignUpScreen},
         FirstClub: {if: useNeedsClub, screen: FirstClubScreen},
+        DeleteAccountWithoutClub: {
+          if: useNeedsClub,
+          screen: DeleteAccountScreen,
+        },
       },
     },
     Member: {

@@ -1,8 +1,9 @@
 import type {Booking} from '../domain/booking/booking';
 import type {Session} from '../domain/booking/session';
+import {FORMER_MEMBER} from './formerMember';
 
 export function memberNameOn({memberName}: Booking): string {
-  return memberName ?? 'Former member';
+  return memberName ?? FORMER_MEMBER;
 }
 
 export function checkedInText({attendedCount, bookedCount}: Session): string {

@@ -6,6 +6,10 @@ function conditionsFor(request, asked = ['require', 'default']) {
   if (request === '@firebase/firestore') {
     return ['browser', 'require'];
   }
+  // Only this build can keep a sign-in in the phone's storage.
+  if (request === '@firebase/auth') {
+    return ['react-native'];
+  }
   // The rest of Firebase, and the Admin SDK's packages, need their Node builds.
   return /^@?firebase\//.test(request)
     ? ['node', 'require', 'default']

@@ -29,7 +29,6 @@ const ClubSelector = ({
       variant="bodyStrong"
       tone="onHero"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.5}
       style={styles.name}>
       {club.name}
     </Text>

@@ -4,6 +4,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '../../utils/palette';
 import {radius, space} from '../../utils/spacing';
+import {TextGrowthLimit} from '../basics/textGrowth';
 import CardHeading from '../content/CardHeading';
 
 interface SheetProps {
@@ -42,7 +43,8 @@ const Sheet = ({title, tall, onClose, children}: SheetProps) => {
       }}>
       <View aria-modal style={[styles.content, {paddingBottom: insets.bottom}]}>
         <CardHeading title={title} action={{label: 'Done', onPress: onClose}} />
-        {children}
+        {/* It scrolls, so it needs no limit even when a header opened it. */}
+        <TextGrowthLimit value={undefined}>{children}</TextGrowthLimit>
       </View>
     </RBSheet>
   );

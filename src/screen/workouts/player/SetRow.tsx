@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable} from '../../../components';
+import {AlertText, Icon, Text, Touchable} from '../../../components';
 import {
   effortSchema,
   fieldErrors,
@@ -74,11 +74,7 @@ const SetRow = ({
           />
         </Touchable>
       </View>
-      {error && (
-        <Text aria-live="polite" variant="caption" tone="error" centered>
-          {error}
-        </Text>
-      )}
+      {error && <AlertText centered>{error}</AlertText>}
     </View>
   );
 };
