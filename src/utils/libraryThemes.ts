@@ -1,6 +1,11 @@
 /** Our palette and type, in the shapes that Paper and React Navigation take. */
 import {DefaultTheme, type Theme} from '@react-navigation/native';
-import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {
+  configureFonts,
+  // Under its other name, MD3LightTheme, it pulls all of Paper into a release.
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 import {palettes, type Palette} from './palette';
 import {fontFamily} from './typeScale';
 
@@ -15,11 +20,11 @@ const fonts = configureFonts({
 export function paperTheme(palette: Palette): MD3Theme {
   const {card, text} = palette;
   return {
-    ...MD3LightTheme,
+    ...PaperDefaultTheme,
     dark: palette === palettes.dark,
     fonts,
     colors: {
-      ...MD3LightTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.tint2,
