@@ -17,6 +17,7 @@ interface ListFrameProps<Item> extends FrameOptions {
   empty: EmptyStateProps;
   /** Controls and cards that come before the list and scroll with it. */
   above?: ReactNode;
+  below?: ReactNode;
   heading?: string;
   headingAction?: TextButtonProps;
 }
@@ -27,6 +28,7 @@ const ListFrame = <Item extends {id: string}>({
   renderItem,
   empty,
   above,
+  below,
   heading,
   headingAction,
   ...frame
@@ -45,7 +47,7 @@ const ListFrame = <Item extends {id: string}>({
         onEndReached={source.loadMore}
         onEndReachedThreshold={0.3}
         ListHeaderComponent={
-          <View style={styles.above}>
+          <View style={styles.cards}>
             {above}
             <Card title={heading} action={headingAction} style={styles.cardTop}>
               <Loaded source={source}>
@@ -60,7 +62,12 @@ const ListFrame = <Item extends {id: string}>({
             {renderItem(item)}
           </View>
         )}
-        ListFooterComponent={<View style={[styles.cardBottom, onCard]} />}
+        ListFooterComponent={
+          <View style={styles.cards}>
+            <View style={[styles.cardBottom, onCard]} />
+            {below}
+          </View>
+        }
       />
     </Frame>
   );
@@ -69,7 +76,7 @@ const ListFrame = <Item extends {id: string}>({
 export default ListFrame;
 
 const styles = StyleSheet.create({
-  above: {gap: space.md},
+  cards: {gap: space.md},
   cardTop: {
     minHeight: radius.card,
     paddingBottom: space.xs,

@@ -9,6 +9,7 @@ import {
 import {useMembership} from '../../core/account';
 import {useSignOut} from '../../hooks/account/useSignOut';
 import HomeClubList from './HomeClubList';
+import SignedInCard from './SignedInCard';
 
 /** An admin's way out of a network with no active club. */
 const OpenAClub = () => {
@@ -49,7 +50,7 @@ const FirstClubScreen = () => {
   );
 
   if (clubs.some(club => club.active)) {
-    return <HomeClubList trailing={signOutButton} />;
+    return <HomeClubList trailing={signOutButton} below={<SignedInCard />} />;
   }
   return (
     <ScrollFrame title="Welcome" trailing={signOutButton}>
@@ -64,6 +65,7 @@ const FirstClubScreen = () => {
           />
         )}
       </Card>
+      <SignedInCard />
     </ScrollFrame>
   );
 };

@@ -19,10 +19,11 @@ import {joinFacts} from '../../utils/joinFacts';
 
 interface HomeClubListProps {
   trailing?: ReactNode;
+  below?: ReactNode;
   onPicked?(): void;
 }
 
-const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
+const HomeClubList = ({trailing, below, onPicked}: HomeClubListProps) => {
   const {user, clubs} = useMembership();
   const homeClub = clubs.find(({id}) => id === user.homeClubId);
   const {error, refetch} = useProfileAndClubs();
@@ -52,6 +53,7 @@ const HomeClubList = ({trailing, onPicked}: HomeClubListProps) => {
           <InlineError error={update.error} />
         </>
       }
+      below={below}
       heading="Where do you train most?"
       source={{data: found, error, refetch}}
       empty={{
