@@ -5,6 +5,7 @@ import {
   type CancelReason,
 } from '../../domain/assessments/assessment';
 import {clockAt, type Instant} from '../../domain/time';
+import {FORMER_MEMBER} from '../../utils/formerMember';
 import type {Tone} from '../../utils/palette';
 
 interface SlotStatus {
@@ -48,5 +49,5 @@ export function whoBooked({
   cancelReason,
 }: AssessmentSlot): string {
   const hadMember = state !== 'open' && cancelReason !== 'byClub';
-  return memberName ?? (hadMember ? 'Former member' : 'Not booked');
+  return memberName ?? (hadMember ? FORMER_MEMBER : 'Not booked');
 }

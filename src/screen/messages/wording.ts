@@ -2,6 +2,7 @@ import type {
   ContactMessage,
   MessageState,
 } from '../../domain/messages/contactMessage';
+import {FORMER_MEMBER} from '../../utils/formerMember';
 import type {Tone} from '../../utils/palette';
 
 type StateTags = Record<MessageState, {label: string; tone: Tone}>;
@@ -19,5 +20,5 @@ export const INBOX_TAGS: StateTags = {
 };
 
 export function senderName({sender}: ContactMessage): string {
-  return sender?.name ?? 'Former member';
+  return sender?.name ?? FORMER_MEMBER;
 }

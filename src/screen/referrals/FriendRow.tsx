@@ -1,6 +1,7 @@
 import {Row, Tag} from '../../components';
 import type {Referral} from '../../domain/referrals/referral';
-import {FORMER_MEMBER, signedUpOn} from './wording';
+import {FORMER_MEMBER} from '../../utils/formerMember';
+import {signedUpOn} from './wording';
 
 const TAGS = {
   pending: {label: 'Waiting to join', tone: 'warning'},

@@ -5,9 +5,10 @@ import type {PendingReferral} from '../../domain/referrals/calls';
 import {isPartOf, OWN_REFERRAL_MESSAGE} from '../../domain/referrals/decision';
 import {useOnline} from '../../hooks/data/useOnline';
 import {useReferralDecision} from '../../hooks/referrals/useReferralDecision';
+import {FORMER_MEMBER} from '../../utils/formerMember';
 import {joinFacts} from '../../utils/joinFacts';
 import {space} from '../../utils/spacing';
-import {FORMER_MEMBER, signedUpOn} from './wording';
+import {signedUpOn} from './wording';
 
 interface PendingReferralRowProps {
   referral: PendingReferral;

@@ -1,8 +1,6 @@
 import type {Referral} from '../../domain/referrals/referral';
 import {formatInstant} from '../../domain/time';
 
-export const FORMER_MEMBER = 'Former member';
-
 export function signedUpOn({createdAt}: Referral, timeZone: string): string {
   return `Signed up ${formatInstant(createdAt, timeZone, 'D MMM YYYY')}`;
 }
