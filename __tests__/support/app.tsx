@@ -22,9 +22,13 @@ afterEach(() => Promise.all([...running].map(phone => phone.quit())));
 /** Opens the app, signed in as `person` or else signed out. */
 export async function launchApp(
   person,
-  {device = createTestDevice(), push, ports = emulatorPorts} = {},
+  {
+    device = createTestDevice(),
+    backend = createBackend(EMULATOR_OPTIONS, inMemoryPersistence, newId()),
+    push,
+    ports = emulatorPorts,
+  } = {},
 ) {
-  const backend = createBackend(EMULATOR_OPTIONS, inMemoryPersistence, newId());
   connectEmulators(backend, '127.0.0.1', ports);
   if (person) {
     await signInWithEmailAndPassword(backend.auth, person.email, PASSWORD);
