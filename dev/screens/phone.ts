@@ -18,6 +18,10 @@ const PRESSABLE_ROLES = [
   'link',
 ] as const;
 
+const DATABASE_REQUESTS = /google\.firestore\.v1\.Firestore/;
+/** A skeleton never rests, and would turn into an error while we waited. */
+const SKELETON_FRAMES = 4;
+
 type Name = string | RegExp;
 
 function firstVisible(locator: Locator): Locator {
@@ -102,10 +106,30 @@ export class Phone {
     await this.page.context().setOffline(offline);
   }
 
+  /** Unlike going offline, the phone still believes that it has a signal. */
+  async loseDatabase(): Promise<void> {
+    await this.page.route(DATABASE_REQUESTS, route => route.abort());
+  }
+
+  async regainDatabase(): Promise<void> {
+    await this.page.unroute(DATABASE_REQUESTS);
+  }
+
   async shot(name: string): Promise<void> {
-    await firstVisible(this.page.getByLabel('Loading', {exact: true})).waitFor({
-      state: 'hidden',
-    });
+    await this.skeleton().waitFor({state: 'hidden'});
+    await this.savePictures(name);
+  }
+
+  async shotWhileLoading(name: string): Promise<void> {
+    await this.skeleton().waitFor();
+    await this.savePictures(name, SKELETON_FRAMES);
+  }
+
+  private skeleton(): Locator {
+    return firstVisible(this.page.getByLabel('Loading', {exact: true}));
+  }
+
+  private async savePictures(name: string, maxFrames?: number): Promise<void> {
     // A phone has no pointer to leave a hover mark.
     await this.page.mouse.move(0, 0);
     // Light comes last, so the tour goes on as it began.
@@ -113,7 +137,7 @@ export class Phone {
       await this.page.emulateMedia({colorScheme});
       await writeFile(
         path.join(SCREENSHOTS, `${name}-${colorScheme}.png`),
-        await stillPicture(this.page),
+        await stillPicture(this.page, maxFrames),
       );
     }
   }

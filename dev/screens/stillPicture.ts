@@ -8,9 +8,12 @@ const MAX_FRAMES = 20;
  * JavaScript, so the browser cannot say when an animation ends. What never
  * rests, such as a video, is taken as it is after a few seconds.
  */
-export async function stillPicture(page: Page): Promise<Buffer> {
+export async function stillPicture(
+  page: Page,
+  maxFrames = MAX_FRAMES,
+): Promise<Buffer> {
   let picture = await page.screenshot();
-  for (let frame = 1; frame < MAX_FRAMES; frame++) {
+  for (let frame = 1; frame < maxFrames; frame++) {
     const previous = picture;
     await page.waitForTimeout(PAUSE_MS);
     picture = await page.screenshot();

@@ -36,6 +36,8 @@ const PAST_TURNOUT: Record<Weekday, number> = {
   sat: 0.85,
   sun: 0.65,
 };
+/** Old Town always has spots, so a class that is full at Riverside has other times. */
+const OLD_TOWN_TURNOUT = 0.6;
 const DAYS_AHEAD = 14;
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -55,6 +57,7 @@ function planClub(
   now: Instant,
 ): PlannedSession[] {
   const clubCoaches = coaches.filter(coach => coach.staffClubId === club.id);
+  const clubTurnout = club.id === clubs.oldTown.id ? OLD_TOWN_TURNOUT : 1;
   const dates = daysFrom(
     addDays(dateAt(now, club.timeZone), -daysBack),
     daysBack + DAYS_AHEAD,
@@ -62,7 +65,7 @@ function planClub(
 
   return dates.flatMap((date, dateIndex) => {
     const day = dateIndex - daysBack;
-    const turnout = day < 0 ? PAST_TURNOUT[weekdayOf(date)] : 1;
+    const turnout = clubTurnout * (day < 0 ? PAST_TURNOUT[weekdayOf(date)] : 1);
     const classes = club.openingHours[weekdayOf(date)]
       ? DAILY_CLASSES.slice(0, classesADay)
       : [];

@@ -6,7 +6,8 @@ async function bookFirstAssessment(phone: Phone): Promise<void> {
   await phone.openSection('Assessments');
   await phone.shot('assessments-empty');
   await phone.press('Book an assessment');
-  await phone.press('Tomorrow at 09:40 with Noor');
+  // Days away: in the evening, it is too late to cancel tomorrow morning's.
+  await phone.press(/at 15:40 with Marco$/);
   await phone.shot('assessments-open-slots');
   await phone.press('Book');
   await phone.see('Assessment booked');

@@ -19,6 +19,12 @@ export default async function (phone: Phone): Promise<void> {
   await phone.shot('profile-home-club');
   await phone.press('Back');
 
+  await phone.press('Class reminders');
+  await phone.page
+    .getByRole('switch', {name: 'Class reminders', checked: true})
+    .waitFor();
+  await phone.shot('profile-reminders');
+
   await phone.press('Change password');
   await phone.shot('change-password');
   await phone.press('Back');
