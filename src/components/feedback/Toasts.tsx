@@ -75,7 +75,7 @@ const config: ToastConfig = {
 };
 
 const Toasts = () => (
-  <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />
+  <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />
 );
 
 export default Toasts;
@@ -85,12 +85,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    // Leaves the header's Back and menu button free to tap.
-    marginHorizontal: TOUCH_TARGET + space.sm,
+    // Covers the header's whole title, and leaves Back and the menu free to tap.
+    alignSelf: 'stretch',
+    marginLeft: TOUCH_TARGET + space.sm,
+    marginRight: space.sm,
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
     borderWidth: 1.5,
   },
-  words: {flexShrink: 1},
+  words: {flex: 1},
 });

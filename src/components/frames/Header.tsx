@@ -63,7 +63,7 @@ const Header = ({title, trailing}: HeaderProps) => {
           style={styles.title}>
           {title}
         </Text>
-        <View style={styles.trailing}>{trailing}</View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </View>
   );
@@ -85,6 +85,13 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   noButton: {width: space.sm, height: TOUCH_TARGET},
-  title: {flex: 1},
-  trailing: {maxWidth: '48%', flexDirection: 'row', alignItems: 'center'},
+  title: {flexShrink: 1},
+  // Gets what the title leaves, so a club's name is cut before a title breaks.
+  trailing: {
+    flexGrow: 1,
+    flexBasis: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 });
