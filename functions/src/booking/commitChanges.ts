@@ -7,6 +7,9 @@ import type {Services} from '../core/context';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 import {loadRoster, saveRoster, type RosterNeeds} from './rosterStore';
 
+/** Twice the default, since server instances collide in a rush. */
+const MAX_ATTEMPTS = 10;
+
 export interface RosterChange extends RosterNeeds {
   /** Pure, since a transaction can run more than once. */
   apply(roster: Roster, now: Instant): Roster;
@@ -57,13 +60,16 @@ export async function commitChanges(
   changes: readonly RosterChange[],
 ): Promise<(Roster | Refusal)[]> {
   const {db, clock} = services;
-  const {roster, refusals} = await db.runTransaction(async transaction => {
-    const before = await loadRoster(db, transaction, sessionId, changes);
-    const now = clock();
-    const result = applyInTurn(before, changes, now);
-    await saveRoster(db, transaction, before, result.roster, now);
-    return result;
-  });
+  const {roster, refusals} = await db.runTransaction(
+    async transaction => {
+      const before = await loadRoster(db, transaction, sessionId, changes);
+      const now = clock();
+      const result = applyInTurn(before, changes, now);
+      await saveRoster(db, transaction, before, result.roster, now);
+      return result;
+    },
+    {maxAttempts: MAX_ATTEMPTS},
+  );
 
   if (roster.notices.length > 0) {
     await tellAfterCommit(services, () => sendNotices(services, roster));
