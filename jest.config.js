@@ -26,6 +26,7 @@ module.exports = {
       displayName: 'app',
       globals: {TEST_PROJECT_ID: 'demo-spotwell'},
       preset: '@react-native/jest-preset',
+      testEnvironment: `${support}/phoneEnvironment.js`,
       testMatch: [
         '<rootDir>/__tests__/{acceptance,screens}/**/*.test.{ts,tsx}',
         '<rootDir>/src/**/*.test.tsx',
