@@ -5,7 +5,7 @@ import {createFakePush} from '../../dev/push/fakePush';
 import {createContext} from '../../functions/src/core/context';
 import {emulatorPorts} from './jest/emulatorPorts';
 
-export const adminApp = connectAdmin(emulatorPorts, TEST_PROJECT_ID);
+const adminApp = connectAdmin(emulatorPorts, TEST_PROJECT_ID);
 
 let fixedNow;
 

@@ -55,7 +55,7 @@ const CLASSES = {
   },
 };
 
-export type ClassKey = keyof typeof CLASSES;
+type ClassKey = keyof typeof CLASSES;
 
 export function classTypeAt(club: Club, key: ClassKey): ClassType {
   return {

@@ -9,7 +9,7 @@ import {createTestStorage, type TestStorage} from './test/storage';
 import {createTestVideo, type TestVideo} from './test/video';
 import TypedDateTimeDialog from './TypedDateTimeDialog';
 
-export interface TestDevice extends Device {
+interface TestDevice extends Device {
   storage: TestStorage;
   network: TestNetwork;
   clipboard: TestClipboard;
@@ -18,7 +18,6 @@ export interface TestDevice extends Device {
   camera: TestCamera;
   video: TestVideo;
   reminders: MemoryReminders;
-  splashHidden: boolean;
   keptAwake: boolean;
 }
 
@@ -31,10 +30,7 @@ export function createTestDevice(): TestDevice {
     clipboard: createTestClipboard(),
     share: createTestShare(),
     links: createTestLinks(),
-    splashHidden: false,
-    hideSplash() {
-      device.splashHidden = true;
-    },
+    hideSplash: () => undefined,
     keptAwake: false,
     keepAwake() {
       device.keptAwake = true;

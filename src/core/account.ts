@@ -10,7 +10,7 @@ export interface Account {
 }
 
 /** Known once the profile and the clubs have loaded. */
-export interface Membership {
+interface Membership {
   user: User;
   /** The profile's role once the ID token has it too; until then, member. */
   role: Role;

@@ -1,4 +1,4 @@
-export type RefusalCode =
+type RefusalCode =
   | 'limit-reached'
   | 'overlap'
   | 'closed'

@@ -60,7 +60,7 @@ export async function signedInUser({auth}: Backend): Promise<AuthUser> {
 }
 
 /** Proves that the account's owner holds the phone, and renews the sign-in. */
-export async function reauthenticate(
+async function reauthenticate(
   backend: Backend,
   currentPassword: string,
 ): Promise<void> {

@@ -10,9 +10,9 @@ const MAX_PASSWORD_LENGTH = 128;
 
 export const PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
 
-export const passwordField = string().required('Enter your password.');
+const passwordField = string().required('Enter your password.');
 
-export const newPasswordField = string()
+const newPasswordField = string()
   .required('Choose a password.')
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);

@@ -17,7 +17,7 @@ export interface AssessmentSlot {
   memberName: string | null;
 }
 
-export interface Score {
+interface Score {
   name: string;
   value: number;
   unit: string;

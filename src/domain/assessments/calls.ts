@@ -14,7 +14,7 @@ export const MAX_SLOTS_IN_RUN = 16;
 export const MAX_SLOT_MINUTES = 120;
 
 export const slotChoiceSchema = object({slotId: idField()});
-export type SlotChoice = InferType<typeof slotChoiceSchema>;
+type SlotChoice = InferType<typeof slotChoiceSchema>;
 
 export const slotRunSchema = object({
   // Short enough that the slots' ids, which are made from it, are ids too.

@@ -1,13 +1,13 @@
 import type {Instant, Period} from '../time';
 import type {Session} from './session';
 
-export type BookingState =
+type BookingState =
   'booked' | 'waitlisted' | 'cancelled' | 'attended' | 'noShow';
 
 export type CancelReason = 'member' | 'staff' | 'sessionCancelled' | 'lapsed';
 
 /** What a booking repeats of its session, so that a list costs one read a row. */
-export type SessionSummary = Pick<
+type SessionSummary = Pick<
   Session,
   'clubId' | 'className' | 'color' | 'room' | 'startsAt' | 'endsAt'
 >;

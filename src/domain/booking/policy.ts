@@ -4,7 +4,7 @@ import {holdsBesides, type Hold} from './booking';
 import type {Session} from './session';
 
 export const BOOKING_WINDOW_MS = 168 * HOUR;
-export const LATE_CANCELLATION_MS = 2 * HOUR;
+const LATE_CANCELLATION_MS = 2 * HOUR;
 export const DESK_CORRECTION_MS = 10 * MINUTE;
 export const NO_SHOW_AFTER_MS = 30 * MINUTE;
 export const MAX_FUTURE_BOOKINGS = 6;

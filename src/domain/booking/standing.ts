@@ -4,7 +4,7 @@ import {bookingOpensAt} from './policy';
 import {spotsLeft, type Session} from './session';
 
 /** Where a member stands with a session, which decides what the app offers. */
-export type Standing =
+type Standing =
   | 'sessionCancelled'
   | 'attended'
   | 'noShow'

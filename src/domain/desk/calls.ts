@@ -18,7 +18,7 @@ export const peopleSearchSchema = object({
 export const memberInSessionSchema = sessionChoiceSchema.shape({
   userId: idField(),
 });
-export type MemberInSession = InferType<typeof memberInSessionSchema>;
+type MemberInSession = InferType<typeof memberInSessionSchema>;
 
 export interface DeskCalls {
   findPeople(input: InferType<typeof peopleSearchSchema>): Person[];

@@ -18,7 +18,7 @@ export const roleChangeSchema = object({
       then: field => field.required('Choose a club.'),
     }),
 });
-export type RoleChange = InferType<typeof roleChangeSchema>;
+type RoleChange = InferType<typeof roleChangeSchema>;
 
 export interface NetworkCalls {
   saveClub(input: Club): void;
