@@ -1,4 +1,5 @@
-import {object, string, ValidationError} from 'yup';
+import {object, string} from 'yup';
+import {fieldErrors} from '../domain/fieldErrors';
 import {countryField} from '../domain/phone';
 
 const schema = object({
@@ -13,13 +14,5 @@ const schema = object({
 
 /** The names of the entries in spotwell.config.json that are empty or wrong. */
 export function faultySettings(settings: unknown): string[] {
-  try {
-    schema.validateSync(settings, {abortEarly: false});
-    return [];
-  } catch (error) {
-    if (!ValidationError.isError(error)) {
-      throw error;
-    }
-    return [...new Set(error.inner.map(({path}) => String(path)))];
-  }
+  return Object.keys(fieldErrors(schema, settings));
 }

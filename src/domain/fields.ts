@@ -3,7 +3,7 @@
  * schema, so each accepts both what people type and its own cleaned output.
  */
 import {boolean, number, string} from 'yup';
-import {withoutInvisibles} from './text';
+import {tidyCode, withoutInvisibles} from './text';
 import {isCalendarDate} from './time';
 
 const whenText = (tidy: (text: string) => string) => (value: unknown) =>
@@ -27,6 +27,9 @@ export const textField = (max: number) =>
 /** One line, such as a name or a title. */
 export const lineField = (max: number) =>
   textField(max).transform(whenText(text => text.replace(/\s+/g, ' ')));
+
+/** A printed code, however it was typed. */
+export const codeField = string().transform(whenText(tidyCode));
 
 const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com.';
 

@@ -57,3 +57,8 @@ export function excerpt(text: string, maxLength: number): string {
     ? `${start.replace(/[.,:;]? \S{0,20}$/, '')}…`
     : start;
 }
+
+/** For `sort`. */
+export function byName(a: {name: string}, b: {name: string}): number {
+  return a.name.localeCompare(b.name);
+}

@@ -7,6 +7,7 @@ import {
   personOf,
   type Person,
 } from '../../../src/domain/desk/person';
+import {byName} from '../../../src/domain/text';
 import {requireStaff, requireWorksAtActive} from '../core/access';
 import {collectionOf, dataOf} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -24,10 +25,7 @@ async function matchesAmong(
     .where('searchKeys', 'array-contains-any', search.keys)
     .limit(MOST_READ)
     .get();
-  return dataOf(candidates)
-    .filter(search.matches)
-    .map(personOf)
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return dataOf(candidates).filter(search.matches).map(personOf).sort(byName);
 }
 
 /**

@@ -6,6 +6,7 @@ import {
 } from '../../../src/domain/messages/calls';
 import type {ContactMessage} from '../../../src/domain/messages/contactMessage';
 import {opened, withReply} from '../../../src/domain/messages/copies';
+import {PUSH_EXCERPT_LENGTH} from '../../../src/domain/push/notification';
 import {excerpt} from '../../../src/domain/text';
 import {requireStaff, requireWorksAt} from '../core/access';
 import {readClub} from '../core/clubs';
@@ -14,8 +15,6 @@ import type {Handler} from '../core/handler';
 import {parseInput} from '../core/parseInput';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 import {sendMessage} from './sendMessage';
-
-const EXCERPT_LENGTH = 120;
 
 function changeCopy(
   db: Firestore,
@@ -60,7 +59,7 @@ const replyToMessage: Handler<'replyToMessage'> = async (
     await push.send(
       userId ? [userId] : [],
       `${club.name} replied`,
-      excerpt(reply, EXCERPT_LENGTH),
+      excerpt(reply, PUSH_EXCERPT_LENGTH),
       {link: {to: 'messages'}, onceKey: `reply-${id}`},
     );
   });

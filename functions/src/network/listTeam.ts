@@ -1,7 +1,8 @@
 import type {Query} from 'firebase-admin/firestore';
 import type {User} from '../../../src/domain/account/user';
+import {clubChoiceSchema} from '../../../src/domain/clubs/clubSchema';
 import {personOf, type Person} from '../../../src/domain/desk/person';
-import {teamChoiceSchema} from '../../../src/domain/network/calls';
+import {byName} from '../../../src/domain/text';
 import {requireAdmin} from '../core/access';
 import {collectionOf, dataOf} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -10,19 +11,19 @@ import {parseInput} from '../core/parseInput';
 /** Well above any club's team. Anyone beyond it is still found by search. */
 const MOST_LISTED = 100;
 
-async function byName(people: Query<User>): Promise<Person[]> {
+async function listed(people: Query<User>): Promise<Person[]> {
   return dataOf(await people.limit(MOST_LISTED).get())
     .map(personOf)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 }
 
 export const listTeam: Handler<'listTeam'> = async (context, caller, data) => {
   await requireAdmin(context, caller);
-  const {clubId} = parseInput(teamChoiceSchema, data);
+  const {clubId} = parseInput(clubChoiceSchema, data);
   const users = collectionOf(context.db, 'users');
   const [clubTeam, admins] = await Promise.all([
-    byName(users.where('staffClubId', '==', clubId)),
-    byName(users.where('role', '==', 'admin')),
+    listed(users.where('staffClubId', '==', clubId)),
+    listed(users.where('role', '==', 'admin')),
   ]);
   return [...clubTeam, ...admins];
 };

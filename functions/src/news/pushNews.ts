@@ -1,5 +1,6 @@
 import {FieldPath, Filter, type Firestore} from 'firebase-admin/firestore';
 import {afterPush, type NewsItem} from '../../../src/domain/news/newsItem';
+import {PUSH_EXCERPT_LENGTH} from '../../../src/domain/push/notification';
 import {excerpt} from '../../../src/domain/text';
 import {readClub} from '../core/clubs';
 import type {Services} from '../core/context';
@@ -7,7 +8,6 @@ import {collectionOf, docOf} from '../core/documents';
 import {tellAfterCommit} from '../push/tellAfterCommit';
 
 export const RECIPIENTS_PER_PAGE = 1000;
-const EXCERPT_LENGTH = 120;
 
 /** The members who have news push on, and this as a home or followed club. */
 async function pageOfRecipients(
@@ -47,7 +47,7 @@ async function tellRecipients(
     await push.send(
       userIds,
       `${club.name}: ${item.title}`,
-      excerpt(item.body, EXCERPT_LENGTH),
+      excerpt(item.body, PUSH_EXCERPT_LENGTH),
       {link: {to: 'newsItem', id}, onceKey: `news-${id}`},
     );
   } while (userIds.length === RECIPIENTS_PER_PAGE);

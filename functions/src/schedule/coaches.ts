@@ -1,11 +1,12 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {fullName} from '../../../src/domain/account/user';
-import {coachListSchema} from '../../../src/domain/schedule/calls';
+import {clubChoiceSchema} from '../../../src/domain/clubs/clubSchema';
 import {
   coachingBy,
   NO_COACH,
   type Coaching,
 } from '../../../src/domain/schedule/plan';
+import {byName} from '../../../src/domain/text';
 import {requireStaff, requireWorksAt} from '../core/access';
 import {collectionOf, dataOf, docOf} from '../core/documents';
 import type {Handler} from '../core/handler';
@@ -31,7 +32,7 @@ export const listCoaches: Handler<'listCoaches'> = async (
   data,
 ) => {
   const staff = await requireStaff(context, caller);
-  const {clubId} = parseInput(coachListSchema, data);
+  const {clubId} = parseInput(clubChoiceSchema, data);
   requireWorksAt(staff, clubId);
 
   const coaches = await collectionOf(context.db, 'users')
@@ -41,5 +42,5 @@ export const listCoaches: Handler<'listCoaches'> = async (
     .get();
   return dataOf(coaches)
     .map(coach => ({id: coach.id, name: fullName(coach)}))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 };

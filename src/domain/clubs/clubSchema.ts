@@ -1,15 +1,20 @@
-import {object, string, type ObjectSchema} from 'yup';
-import {clockField, emailField, flagField, idField, lineField} from '../fields';
+import {type InferType, object, type ObjectSchema, string} from 'yup';
+import {
+  clockField,
+  codeField,
+  emailField,
+  flagField,
+  idField,
+  lineField,
+} from '../fields';
 import {countryField} from '../phone';
-import {tidyCode} from '../text';
 import {timeZonesOf} from '../time';
 import type {Club} from './club';
 
 const SHORT_CODE_MESSAGE = 'Use 2 to 6 letters or digits, such as LYO.';
 const TIME_ZONE_MESSAGE = "Choose one of the country's time zones.";
 
-const shortCodeField = string()
-  .transform(typed => (typeof typed === 'string' ? tidyCode(typed) : typed))
+const shortCodeField = codeField
   .required(SHORT_CODE_MESSAGE)
   .matches(/^[A-Z0-9]{2,6}$/, SHORT_CODE_MESSAGE);
 
@@ -48,3 +53,6 @@ export const clubSchema: ObjectSchema<Club> = object({
   contactEmail: emailField,
   active: flagField,
 });
+
+export const clubChoiceSchema = object({clubId: idField()});
+export type ClubChoice = InferType<typeof clubChoiceSchema>;

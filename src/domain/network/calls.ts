@@ -1,11 +1,10 @@
 import {object, string, type InferType} from 'yup';
 import {ROLES} from '../account/user';
 import type {Club} from '../clubs/club';
+import type {ClubChoice} from '../clubs/clubSchema';
 import type {Person} from '../desk/person';
 import {idField} from '../fields';
 import {isClubRole} from './team';
-
-export const teamChoiceSchema = object({clubId: idField()});
 
 export const roleChangeSchema = object({
   userId: idField(),
@@ -23,6 +22,6 @@ type RoleChange = InferType<typeof roleChangeSchema>;
 export interface NetworkCalls {
   saveClub(input: Club): void;
   /** One club's staff and coaches, then the network's admins. */
-  listTeam(input: InferType<typeof teamChoiceSchema>): Person[];
+  listTeam(input: ClubChoice): Person[];
   setRole(input: RoleChange): void;
 }

@@ -6,6 +6,9 @@ export type NotificationLink =
   | {to: 'newsItem'; id: string}
   | {to: 'messages' | 'referral' | 'assessments' | 'coachConsole'};
 
+/** How much of a news item or a reply its push shows. */
+export const PUSH_EXCERPT_LENGTH = 120;
+
 export interface PushMessage {
   title: string;
   body: string;

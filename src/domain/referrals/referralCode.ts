@@ -1,5 +1,4 @@
-import {string} from 'yup';
-import {tidyCode} from '../text';
+import {codeField} from '../fields';
 
 export const REFERRAL_CODE_LENGTH = 8;
 
@@ -7,8 +6,7 @@ export const REFERRAL_CODE_LENGTH = 8;
 export const REFERRAL_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 
 /** Optional: an empty text means that nobody referred the new member. */
-export const referralCodeField = string()
-  .transform(typed => (typeof typed === 'string' ? tidyCode(typed) : typed))
+export const referralCodeField = codeField
   .default('')
   .test(
     'length',

@@ -1,5 +1,6 @@
 import {array, object, string, type InferType} from 'yup';
 import {MAX_CAPACITY} from '../booking/session';
+import type {ClubChoice} from '../clubs/clubSchema';
 import {
   clockField,
   dateField,
@@ -32,7 +33,6 @@ export const classTypeSchema = classDetailsSchema.shape({
   clubId: idField(),
 });
 export const classChoiceSchema = object({classTypeId: idField()});
-export const coachListSchema = object({clubId: idField()});
 
 export const sessionDetailsSchema = object({
   date: dateField.required('Choose a date.'),
@@ -106,7 +106,7 @@ export interface ScheduleCalls {
   saveClassType(input: InferType<typeof classTypeSchema>): void;
   removeClassType(input: ClassChoice): 'archived' | 'deleted';
   restoreClassType(input: ClassChoice): void;
-  listCoaches(input: InferType<typeof coachListSchema>): Coach[];
+  listCoaches(input: ClubChoice): Coach[];
   createSessions(input: NewSessions): SaveOutcome;
   editSessions(input: InferType<typeof sessionsEditSchema>): SaveOutcome;
   cancelSessions(input: InferType<typeof sessionScopeSchema>): void;

@@ -1,9 +1,9 @@
 import {aWorkout} from '../../../__tests__/support/workoutModels';
+import {fieldErrors} from '../fieldErrors';
 import {
   blankExercise,
   blankWorkout,
   exerciseSchema,
-  fieldErrors,
   workoutSchema,
   workoutValues,
 } from './form';

@@ -1,5 +1,5 @@
 /** A workout as it stands in its fields, and the schemas that clean it. */
-import {array, object, ValidationError, type Schema} from 'yup';
+import {array, object} from 'yup';
 import {
   decimalField,
   idField,
@@ -76,24 +76,6 @@ export const addToWorkoutSchema = object({
     .when('workoutId', {is: NEW_WORKOUT, then: () => workoutName}),
   exercise: exerciseSchema,
 });
-
-/** A message for each field that has something wrong, by the field's name. */
-export function fieldErrors(
-  schema: Schema,
-  values: unknown,
-): Partial<Record<string, string>> {
-  try {
-    schema.validateSync(values, {abortEarly: false});
-    return {};
-  } catch (error) {
-    if (!ValidationError.isError(error)) {
-      throw error;
-    }
-    return Object.fromEntries(
-      error.inner.map(({path, message}) => [path, message]),
-    );
-  }
-}
 
 export function blankExercise(): ExerciseValues {
   return {

@@ -2,14 +2,13 @@ import {useMemo} from 'react';
 import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
 import type {Club, ClubDirectory} from '../../domain/clubs/club';
+import {byName} from '../../domain/text';
 import {liveClubDirectory} from '../../services/clubs';
 import {liveProfile} from '../../services/profile';
 import {useLiveWhile} from '../data/useLive';
 
-function byName(directory: ClubDirectory | null): Club[] {
-  return Object.values(directory?.clubs ?? {}).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  );
+function clubsOf(directory: ClubDirectory | null): Club[] {
+  return Object.values(directory?.clubs ?? {}).sort(byName);
 }
 
 /** The two documents that every screen depends on. */
@@ -19,7 +18,7 @@ export function useProfileAndClubs() {
   const profile = useLiveWhile(liveProfile(backend, userId), true);
   const directory = useLiveWhile(liveClubDirectory(backend), true);
   const clubs = useMemo(
-    () => (directory.data === undefined ? undefined : byName(directory.data)),
+    () => (directory.data === undefined ? undefined : clubsOf(directory.data)),
     [directory.data],
   );
 

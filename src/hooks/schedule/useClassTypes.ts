@@ -1,5 +1,6 @@
 import {useBackend} from '../../core/dependencies';
 import type {ClassType} from '../../domain/schedule/classType';
+import {byName} from '../../domain/text';
 import {liveClassTypes} from '../../services/schedule';
 import type {LoadableList} from '../../utils/loadable';
 import {useLive} from '../data/useLive';
@@ -9,6 +10,6 @@ export function useClassTypes(clubId: string): LoadableList<ClassType> {
   const source = useLive(liveClassTypes(useBackend(), clubId));
   return {
     ...source,
-    data: source.data?.slice().sort((a, b) => a.name.localeCompare(b.name)),
+    data: source.data?.slice().sort(byName),
   };
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
+import {fieldErrors} from '../../../domain/fieldErrors';
 import {
   exerciseSchema,
-  fieldErrors,
   type ExerciseValues,
 } from '../../../domain/workouts/form';
 import type {Amount} from '../amounts';

@@ -1,10 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AlertText, Icon, Text, Touchable} from '../../../components';
-import {
-  effortSchema,
-  fieldErrors,
-  type EffortValues,
-} from '../../../domain/workouts/form';
+import {fieldErrors} from '../../../domain/fieldErrors';
+import {effortSchema, type EffortValues} from '../../../domain/workouts/form';
 import {
   isDone,
   type RunExercise,
