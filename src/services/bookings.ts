@@ -1,14 +1,8 @@
-import {
-  getCountFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import {limit, orderBy, query, where} from 'firebase/firestore';
 import type {Booking} from '../domain/booking/booking';
 import {startOfHour, type Instant} from '../domain/time';
-import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
+import {fetchCount} from './firebase/counts';
 import {collectionOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';
 
@@ -57,7 +51,7 @@ export function livePastBookings(
   };
 }
 
-export async function countAttendedSince(
+export function countAttendedSince(
   backend: Backend,
   userId: string,
   since: Instant,
@@ -67,5 +61,5 @@ export async function countAttendedSince(
     where('state', '==', 'attended'),
     where('endsAt', '>', since),
   );
-  return (await answered(getCountFromServer(attended))).data().count;
+  return fetchCount(attended);
 }

@@ -9,11 +9,10 @@ import {
 import type {Notification} from '../domain/push/notification';
 import {answered} from './firebase/answered';
 import type {Backend} from './firebase/backend';
+import {MOST_ON_BADGE} from './firebase/counts';
 import {collectionOf, docOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';
 
-/** A badge says "9+" from here on. */
-const MOST_UNREAD = 10;
 const MARKED_AT_ONCE = 100;
 
 function newestFirst({db}: Backend, userId: string) {
@@ -51,7 +50,7 @@ export function liveUnreadNotifications(
 ): Live<Notification[]> {
   return {
     key: ['notifications', 'unread'],
-    watch: watchQuery(unreadOf(backend, userId, MOST_UNREAD)),
+    watch: watchQuery(unreadOf(backend, userId, MOST_ON_BADGE)),
     save: 'always',
   };
 }

@@ -1,17 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
-import {DAY, type Instant} from '../../domain/time';
+import type {Instant} from '../../domain/time';
 import {countAttendedSince} from '../../services/bookings';
+import {useMonthCount} from '../data/useMonthCount';
 
 export function useAttendedCount(monthStart: Instant) {
   const backend = useBackend();
   const {userId} = useAccount();
-  return useQuery({
-    queryKey: ['attendedCount', monthStart],
-    queryFn: () => countAttendedSince(backend, userId, monthStart),
-    enabled: useIsFocused(),
-    meta: {save: {until: monthStart + 32 * DAY}},
-  });
+  return useMonthCount(['attendedCount', monthStart], monthStart, () =>
+    countAttendedSince(backend, userId, monthStart),
+  );
 }

@@ -1,11 +1,8 @@
 import {useBackend} from '../../core/dependencies';
 import {liveUnreadInbox} from '../../services/messages';
-import {useLive} from '../data/useLive';
-
-/** A badge says "9+" from here on. */
-const MOST_COUNTED = 10;
+import {useBadgeCount} from '../data/useBadgeCount';
 
 export function useUnreadMessageCount(clubId: string): number {
-  const unread = useLive(liveUnreadInbox(useBackend(), clubId, MOST_COUNTED));
-  return unread.data?.length ?? 0;
+  const backend = useBackend();
+  return useBadgeCount(count => liveUnreadInbox(backend, clubId, count));
 }

@@ -1,13 +1,8 @@
 import {useBackend} from '../../core/dependencies';
 import {livePendingReferrals} from '../../services/referrals';
-import {useLive} from '../data/useLive';
-
-/** A badge says "9+" from here on. */
-const MOST_COUNTED = 10;
+import {useBadgeCount} from '../data/useBadgeCount';
 
 export function usePendingReferralCount(clubId: string): number {
-  const {data} = useLive(
-    livePendingReferrals(useBackend(), clubId, MOST_COUNTED),
-  );
-  return data?.length ?? 0;
+  const backend = useBackend();
+  return useBadgeCount(count => livePendingReferrals(backend, clubId, count));
 }

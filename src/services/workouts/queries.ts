@@ -1,11 +1,5 @@
 import type {QueryClient} from '@tanstack/react-query';
-import {
-  getCountFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import {limit, orderBy, query, where} from 'firebase/firestore';
 import type {Instant} from '../../domain/time';
 import {
   logCountAfter,
@@ -15,8 +9,8 @@ import {
 } from '../../domain/workouts/edits';
 import type {WorkoutLog} from '../../domain/workouts/log';
 import {WORKOUT_LIMITS, type Workout} from '../../domain/workouts/workout';
-import {answered} from '../firebase/answered';
 import type {Backend} from '../firebase/backend';
+import {fetchCount} from '../firebase/counts';
 import {collectionOf} from '../firebase/documents';
 import {watchQuery, type Live} from '../firebase/live';
 
@@ -95,13 +89,13 @@ export function liveLastLogOn(
   };
 }
 
-export async function countLogsSince(
+export function countLogsSince(
   backend: Backend,
   userId: string,
   since: Instant,
 ): Promise<number> {
   const logs = query(newestLogs(backend, userId), where('doneAt', '>=', since));
-  return (await answered(getCountFromServer(logs))).data().count;
+  return fetchCount(logs);
 }
 
 /** The first page of the history, if this phone has ever loaded it. */
