@@ -15,17 +15,25 @@ function bookingsOf({db}: Backend, userId: string) {
   return query(collectionOf(db, 'bookings'), where('userId', '==', userId));
 }
 
+export function activeBookingsOf(
+  backend: Backend,
+  userId: string,
+  endingAfter: Instant,
+) {
+  return query(
+    bookingsOf(backend, userId),
+    where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
+    where('endsAt', '>', endingAfter),
+    orderBy('endsAt'),
+    limit(MOST_UPCOMING),
+  );
+}
+
 export function liveUpcomingBookings(
   backend: Backend,
   userId: string,
 ): Live<Booking[]> {
-  const upcoming = query(
-    bookingsOf(backend, userId),
-    where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
-    where('endsAt', '>', startOfHour(Date.now())),
-    orderBy('endsAt'),
-    limit(MOST_UPCOMING),
-  );
+  const upcoming = activeBookingsOf(backend, userId, startOfHour(Date.now()));
   return {
     key: UPCOMING_BOOKINGS_KEY,
     watch: watchQuery(upcoming),

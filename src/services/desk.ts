@@ -3,6 +3,7 @@ import type {Booking} from '../domain/booking/booking';
 import {MAX_WAITLIST} from '../domain/booking/policy';
 import {MAX_CAPACITY, type Session} from '../domain/booking/session';
 import type {Instant} from '../domain/time';
+import {activeBookingsOf} from './bookings';
 import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';
@@ -12,8 +13,6 @@ import {TIMETABLE_KEY} from './timetable';
 const MOST_NEXT_SESSIONS = 12;
 /** The largest class and waitlist, and as many cancellations again. */
 const MOST_IN_SESSION = 2 * (MAX_CAPACITY + MAX_WAITLIST);
-/** Well above what the booking limit lets anyone hold. */
-const MOST_OF_MEMBER = 20;
 
 export function liveSessionsEndingAfter(
   {db}: Backend,
@@ -36,16 +35,17 @@ export function liveSessionsEndingAfter(
 }
 
 /** The rules let staff read bookings only by a query that names their club. */
-function bookingsAt({db}: Backend, clubId: string) {
-  return query(collectionOf(db, 'bookings'), where('clubId', '==', clubId));
+function atClub(clubId: string) {
+  return where('clubId', '==', clubId);
 }
 
 export function liveSessionBookings(
-  backend: Backend,
+  {db}: Backend,
   session: Session,
 ): Live<Booking[]> {
   const bookings = query(
-    bookingsAt(backend, session.clubId),
+    collectionOf(db, 'bookings'),
+    atClub(session.clubId),
     where('sessionId', '==', session.id),
     limit(MOST_IN_SESSION),
   );
@@ -58,12 +58,8 @@ export function liveMemberBookings(
   userId: string,
 ): Live<Booking[]> {
   const bookings = query(
-    bookingsAt(backend, clubId),
-    where('userId', '==', userId),
-    where('state', 'in', ['booked', 'waitlisted', 'attended', 'noShow']),
-    where('endsAt', '>', Date.now()),
-    orderBy('endsAt'),
-    limit(MOST_OF_MEMBER),
+    activeBookingsOf(backend, userId, Date.now()),
+    atClub(clubId),
   );
   return {key: ['memberBookings', clubId, userId], watch: watchQuery(bookings)};
 }

@@ -2,6 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {useAccount} from '../../core/account';
 import {useDependencies} from '../../core/dependencies';
 import {signOut} from '../../services/auth';
+import {replaceReminders} from '../../services/reminders';
 
 /** Signs out with no questions, and takes the account's data off the phone. */
 export function useLeavePhone(): () => Promise<void> {
@@ -16,6 +17,6 @@ export function useLeavePhone(): () => Promise<void> {
     }
     await signOut(backend);
     await storage.erase();
-    await device.reminders.cancel(await device.reminders.scheduledIds());
+    await replaceReminders(device.reminders, []);
   };
 }

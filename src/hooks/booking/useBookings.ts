@@ -1,19 +1,11 @@
 import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
-import type {Booking} from '../../domain/booking/booking';
-import type {Instant} from '../../domain/time';
+import {type Booking, holdOf} from '../../domain/booking/booking';
 import {livePastBookings, liveUpcomingBookings} from '../../services/bookings';
 import type {LoadableList} from '../../utils/loadable';
 import {useLive} from '../data/useLive';
 import {usePagedLive} from '../data/usePagedLive';
 import {useNow} from '../useNow';
-
-/** A spot shows until its class ends; a waitlist place lapses at the start. */
-function isUpcoming(booking: Booking, now: Instant): boolean {
-  return (
-    now < (booking.state === 'waitlisted' ? booking.startsAt : booking.endsAt)
-  );
-}
 
 export function useUpcomingBookings(): LoadableList<Booking> {
   const {userId} = useAccount();
@@ -21,7 +13,7 @@ export function useUpcomingBookings(): LoadableList<Booking> {
   const bookings = useLive(liveUpcomingBookings(useBackend(), userId));
   return {
     ...bookings,
-    data: bookings.data?.filter(booking => isUpcoming(booking, now)),
+    data: bookings.data?.filter(booking => holdOf(booking, now) !== null),
   };
 }
 
