@@ -2,10 +2,13 @@ import type {Context} from '../../functions/src/core/context';
 import {docOf} from '../../functions/src/core/documents';
 import {shortName, type User} from '../../src/domain/account/user';
 import {newId} from '../../src/domain/ids';
-import {discountFor, redeem} from '../../src/domain/referrals/discount';
+import {
+  type Discount,
+  discountFor,
+  redeem,
+} from '../../src/domain/referrals/discount';
 import {
   REFERRAL_REWARD_PCT,
-  type Discount,
   type Referral,
 } from '../../src/domain/referrals/referral';
 import {dateAt, DAY} from '../../src/domain/time';

@@ -3,8 +3,8 @@ import {useMemo, type ReactNode} from 'react';
 import type {User} from '../domain/account/user';
 import type {Club} from '../domain/clubs/club';
 import {useConfirmedRole} from '../hooks/account/useConfirmedRole';
+import {useLeaveWhenDeleted} from '../hooks/account/useLeaveWhenDeleted';
 import {useProfileAndClubs} from '../hooks/account/useProfileAndClubs';
-import {useLeaveWhenDeleted} from '../hooks/profile/useLeaveWhenDeleted';
 import {MembershipContext} from './account';
 import {StageContext, type Stage} from './stage';
 

@@ -1,5 +1,6 @@
 import {limit, orderBy, query, where} from 'firebase/firestore';
-import type {Discount, Referral} from '../domain/referrals/referral';
+import type {Discount} from '../domain/referrals/discount';
+import type {Referral} from '../domain/referrals/referral';
 import type {Backend} from './firebase/backend';
 import {collectionOf} from './firebase/documents';
 import {watchQuery, type Live} from './firebase/live';

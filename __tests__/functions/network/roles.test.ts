@@ -1,5 +1,6 @@
 import {givenSlot, storedSlot} from '../../support/assessments';
 import {givenClub, givenHomeClub} from '../../support/clubs';
+import {NON_ADMINS} from '../../support/outsiders';
 import {
   givenAdmin,
   givenCoach,
@@ -8,7 +9,6 @@ import {
 } from '../../support/people';
 import {allStored, server, stored} from '../../support/server';
 import {givenSession, inDays} from '../../support/sessions';
-import {NON_ADMINS} from '../../support/team';
 
 async function setRole(admin, person, role, club = givenHomeClub()) {
   const staffClubId = (await club).id;

@@ -2,10 +2,10 @@ import {newId} from '../../../src/domain/ids';
 import {HOUR, MINUTE} from '../../../src/domain/time';
 import {givenSlot, storedSlot} from '../../support/assessments';
 import {givenClub, givenHomeClub} from '../../support/clubs';
+import {NON_ADMINS} from '../../support/outsiders';
 import {givenAdmin, givenMember, givenMembers} from '../../support/people';
 import {allStored, now, stored} from '../../support/server';
 import {bookInTurn, givenSession, inDays} from '../../support/sessions';
-import {NON_ADMINS} from '../../support/team';
 
 async function addClub(details = {}, by = givenAdmin) {
   const club = {

@@ -3,11 +3,8 @@ import type {Auth} from 'firebase-admin/auth';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {newProfileSchema} from '../../../src/domain/account/calls';
 import {newMember} from '../../../src/domain/account/newMember';
-import {fullName, shortName, type User} from '../../../src/domain/account/user';
-import {
-  REFERRAL_REWARD_PCT,
-  type Referral,
-} from '../../../src/domain/referrals/referral';
+import {fullName, type User} from '../../../src/domain/account/user';
+import {pendingReferral} from '../../../src/domain/referrals/referral';
 import {
   REFERRAL_CODE_ALPHABET,
   REFERRAL_CODE_LENGTH,
@@ -48,20 +45,6 @@ async function unusedCode(
   return (await ownerOfCode(db, transaction, code))
     ? unusedCode(db, transaction)
     : code;
-}
-
-function pendingReferral(referrer: User, referee: User): Referral {
-  return {
-    id: referee.id,
-    referrerId: referrer.id,
-    refereeId: referee.id,
-    referrerName: shortName(referrer),
-    refereeName: shortName(referee),
-    clubId: null,
-    state: 'pending',
-    rewardPct: REFERRAL_REWARD_PCT,
-    createdAt: referee.createdAt,
-  };
 }
 
 /** The second half of signing up. A repeat changes nothing. */

@@ -3,8 +3,11 @@ import type {User} from '../../../src/domain/account/user';
 import type {Club} from '../../../src/domain/clubs/club';
 import {referralChoiceSchema} from '../../../src/domain/referrals/calls';
 import {isNewDecision} from '../../../src/domain/referrals/decision';
-import {discountFor} from '../../../src/domain/referrals/discount';
-import type {Discount, Referral} from '../../../src/domain/referrals/referral';
+import {
+  type Discount,
+  discountFor,
+} from '../../../src/domain/referrals/discount';
+import type {Referral} from '../../../src/domain/referrals/referral';
 import {Refusal} from '../../../src/domain/refusal';
 import {dateAt, formatDate} from '../../../src/domain/time';
 import {requireStaff, requireWorksAtActive} from '../core/access';

@@ -1,4 +1,4 @@
-import {useIsInView} from '../../hooks/machines/useIsInView';
+import {useIsInView} from '../../hooks/useIsInView';
 import CameraNotice from './CameraNotice';
 import {useCameraAccess} from './useCameraAccess';
 import Viewfinder from './Viewfinder';

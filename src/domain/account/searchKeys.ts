@@ -3,7 +3,7 @@
  * and what staff type is read as one or two such keys.
  */
 import {fold} from '../text';
-import {nameWords, type User} from './user';
+import type {User} from './user';
 
 /** Keeps the list short for very long names and addresses. */
 const MOST_NAME_LETTERS = 12;
@@ -34,7 +34,9 @@ function beginningsOf(text: string, mostLetters: number): string[] {
 
 /** Takes "Martin, Lena" and "L. Martin" too. */
 function wordsOf(name: string): string[] {
-  return nameWords(name.replace(/[.,]/g, ' '));
+  return fold(name)
+    .split(/[ '.,-]+/)
+    .filter(Boolean);
 }
 
 /** O'Brien and Le Gall are also typed as one word. */

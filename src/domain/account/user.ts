@@ -1,4 +1,3 @@
-import {fold} from '../text';
 import type {CalendarDate, Instant} from '../time';
 
 export const ROLES = ['member', 'staff', 'coach', 'admin'] as const;
@@ -54,10 +53,4 @@ export function clubIdsOf({homeClubId, followedClubIds}: User): string[] {
   return [
     ...new Set(homeClubId ? [homeClubId, ...followedClubIds] : followedClubIds),
   ];
-}
-
-export function nameWords(name: string): string[] {
-  return fold(name)
-    .split(/[ '-]+/)
-    .filter(Boolean);
 }

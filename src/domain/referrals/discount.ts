@@ -1,7 +1,24 @@
 import type {Club} from '../clubs/club';
 import {Refusal} from '../refusal';
 import {addMonths, dateAt, type CalendarDate, type Instant} from '../time';
-import {DISCOUNT_VALID_MONTHS, type Discount, type Referral} from './referral';
+import {DISCOUNT_VALID_MONTHS, type Referral} from './referral';
+
+/** Its id is the referral's, so that a referral earns one discount. */
+export interface Discount {
+  id: string;
+  userId: string;
+  referralId: string;
+  pct: number;
+  /** "Expired" is never stored: it follows from `expiresAt`. */
+  state: 'available' | 'used';
+  expiresAt: CalendarDate;
+  usedAt: Instant | null;
+  /** The id of the staff member who marked it. */
+  usedBy: string | null;
+  usedClubId: string | null;
+  /** Chosen by the desk's phone. It tells a retry from a second use. */
+  redemptionId: string | null;
+}
 
 export const OWN_DISCOUNT_MESSAGE =
   'This discount is yours, so a colleague has to mark it.';

@@ -1,4 +1,5 @@
-import type {CalendarDate, Instant} from '../time';
+import {shortName, type User} from '../account/user';
+import type {Instant} from '../time';
 
 export const REFERRAL_REWARD_PCT = 10;
 export const DISCOUNT_VALID_MONTHS = 6;
@@ -19,19 +20,16 @@ export interface Referral {
   createdAt: Instant;
 }
 
-/** Its id is the referral's, so that a referral earns one discount. */
-export interface Discount {
-  id: string;
-  userId: string;
-  referralId: string;
-  pct: number;
-  /** "Expired" is never stored: it follows from `expiresAt`. */
-  state: 'available' | 'used';
-  expiresAt: CalendarDate;
-  usedAt: Instant | null;
-  /** The id of the staff member who marked it. */
-  usedBy: string | null;
-  usedClubId: string | null;
-  /** Chosen by the desk's phone. It tells a retry from a second use. */
-  redemptionId: string | null;
+export function pendingReferral(referrer: User, referee: User): Referral {
+  return {
+    id: referee.id,
+    referrerId: referrer.id,
+    refereeId: referee.id,
+    referrerName: shortName(referrer),
+    refereeName: shortName(referee),
+    clubId: null,
+    state: 'pending',
+    rewardPct: REFERRAL_REWARD_PCT,
+    createdAt: referee.createdAt,
+  };
 }

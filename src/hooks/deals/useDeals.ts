@@ -5,8 +5,8 @@ import type {Instant} from '../../domain/time';
 import {liveMemberDeals} from '../../services/deals';
 import type {LoadableList} from '../../utils/loadable';
 import {useHomeClub} from '../clubs/useClubs';
+import {useFollowedClubs} from '../clubs/useFollowedClubs';
 import {usePagedLive} from '../data/usePagedLive';
-import {useFollowedClubs} from '../profile/useFollowedClubs';
 
 /** Large, since the category filter and the saved copy know only what is loaded. */
 const PAGE_SIZE = 100;

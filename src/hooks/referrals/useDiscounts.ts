@@ -1,6 +1,6 @@
 import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
-import type {Discount} from '../../domain/referrals/referral';
+import type {Discount} from '../../domain/referrals/discount';
 import {liveDiscounts, liveOwnDiscounts} from '../../services/referrals';
 import type {LoadableList} from '../../utils/loadable';
 import {usePagedLive} from '../data/usePagedLive';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {showSuccess, useConfirm} from '../../components';
 import {newId} from '../../domain/ids';
-import type {Discount} from '../../domain/referrals/referral';
+import type {Discount} from '../../domain/referrals/discount';
 import {useStaffClub} from '../clubs/useStaffClub';
 import {useCall} from '../data/useCall';
 

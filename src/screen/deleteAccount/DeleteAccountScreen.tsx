@@ -9,7 +9,7 @@ import {
   type IconName,
 } from '../../components';
 import {reauthenticationSchema} from '../../domain/account/calls';
-import {useDeleteAccount} from '../../hooks/profile/useDeleteAccount';
+import {useDeleteAccount} from '../../hooks/account/useDeleteAccount';
 import {useForm} from '../../hooks/useForm';
 
 interface Consequence {

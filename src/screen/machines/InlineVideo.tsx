@@ -3,7 +3,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Card, EmptyState} from '../../components';
 import {useDevice} from '../../core/dependencies';
 import {useOnline} from '../../hooks/data/useOnline';
-import {useIsInView} from '../../hooks/machines/useIsInView';
+import {useIsInView} from '../../hooks/useIsInView';
 import {usePalette} from '../../utils/palette';
 import {radius} from '../../utils/spacing';
 

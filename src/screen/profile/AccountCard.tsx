@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Card, InlineError} from '../../components';
+import {useOpenPrivacyPolicy} from '../../hooks/account/useOpenPrivacyPolicy';
 import {useSignOut} from '../../hooks/account/useSignOut';
-import {useOpenPrivacyPolicy} from '../../hooks/profile/useOpenPrivacyPolicy';
 import LinkRows from './LinkRows';
 
 const AccountCard = () => {

@@ -6,7 +6,7 @@ import {
   Text,
 } from '../../components';
 import {PASSWORD_HINT, passwordChangeSchema} from '../../domain/account/calls';
-import {useChangePassword} from '../../hooks/profile/useChangePassword';
+import {useChangePassword} from '../../hooks/account/useChangePassword';
 import {useForm} from '../../hooks/useForm';
 
 const ChangePasswordScreen = () => {

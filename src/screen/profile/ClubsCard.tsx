@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '../../components';
 import {useHomeClub} from '../../hooks/clubs/useClubs';
-import {useFollowedClubs} from '../../hooks/profile/useFollowedClubs';
+import {useFollowedClubs} from '../../hooks/clubs/useFollowedClubs';
 import LinkRows from './LinkRows';
 
 const ClubsCard = () => {

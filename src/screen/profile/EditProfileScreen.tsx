@@ -15,7 +15,7 @@ import {countryOfPhone, formatPhone} from '../../domain/phone';
 import {addMonths, dateAt} from '../../domain/time';
 import {useUpdateProfile} from '../../hooks/account/useUpdateProfile';
 import {useHomeClub} from '../../hooks/clubs/useClubs';
-import {useFollowedClubs} from '../../hooks/profile/useFollowedClubs';
+import {useFollowedClubs} from '../../hooks/clubs/useFollowedClubs';
 import {useForm} from '../../hooks/useForm';
 import {useNow} from '../../hooks/useNow';
 import {clubOption} from '../../utils/clubOption';

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {Button, InlineError, Text} from '../../components';
 import {useAccount} from '../../core/account';
 import {
+  type Discount,
   isAvailableOn,
   OWN_DISCOUNT_MESSAGE,
 } from '../../domain/referrals/discount';
-import type {Discount} from '../../domain/referrals/referral';
 import type {CalendarDate} from '../../domain/time';
 import {useOnline} from '../../hooks/data/useOnline';
 import {useRedeemDiscount} from '../../hooks/referrals/useRedeemDiscount';

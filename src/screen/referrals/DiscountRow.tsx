@@ -1,8 +1,7 @@
 import {Row, Tag} from '../../components';
 import {useMembership} from '../../core/account';
 import type {Club} from '../../domain/clubs/club';
-import {discountStateOn} from '../../domain/referrals/discount';
-import type {Discount} from '../../domain/referrals/referral';
+import {type Discount, discountStateOn} from '../../domain/referrals/discount';
 import {dateAt, type CalendarDate} from '../../domain/time';
 import {longDate} from '../../utils/dateWording';
 import {joinFacts} from '../../utils/joinFacts';

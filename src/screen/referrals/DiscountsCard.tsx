@@ -7,8 +7,11 @@ import {
   Text,
   TextButton,
 } from '../../components';
-import {inOrderOfUse, isAvailableOn} from '../../domain/referrals/discount';
-import type {Discount} from '../../domain/referrals/referral';
+import {
+  type Discount,
+  inOrderOfUse,
+  isAvailableOn,
+} from '../../domain/referrals/discount';
 import type {CalendarDate} from '../../domain/time';
 import type {LoadableList} from '../../utils/loadable';
 import DiscountRow from './DiscountRow';

@@ -1,10 +1,9 @@
 import {CopyableCode, HeroCard, Text} from '../../components';
 import {useUser} from '../../core/account';
-import {isAvailableOn} from '../../domain/referrals/discount';
+import {type Discount, isAvailableOn} from '../../domain/referrals/discount';
 import {
   DISCOUNT_VALID_MONTHS,
   REFERRAL_REWARD_PCT,
-  type Discount,
   type Referral,
 } from '../../domain/referrals/referral';
 import type {CalendarDate} from '../../domain/time';

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {User} from '../../domain/account/user';
-import {useLeavePhone} from '../account/useLeavePhone';
+import {useLeavePhone} from './useLeavePhone';
 
 /**
  * A profile that was there and is gone means a deleted account, whichever

@@ -1,5 +1,5 @@
 import {useUser} from '../../core/account';
-import {useActiveClubs} from '../clubs/useClubs';
+import {useActiveClubs} from './useClubs';
 
 /** The active clubs besides the home club, and those that the member follows. */
 export function useFollowedClubs() {
