@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {control, press, see} from '../support/actions';
-import {leaveApp, openScanner, returnToApp} from '../support/scanning';
+import {leaveApp, returnToApp} from '../support/appState';
+import {openScanner} from '../support/scanning';
 
 const VIEWFINDER = 'Hold the QR code in the frame';
 

@@ -1,7 +1,8 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {press, see} from '../support/actions';
+import {leaveApp, returnToApp} from '../support/appState';
 import {givenMachine} from '../support/machines';
-import {leaveApp, openScanner, returnToApp, scan} from '../support/scanning';
+import {openScanner, scan} from '../support/scanning';
 
 async function openMachine(details) {
   const machine = await givenMachine(details);

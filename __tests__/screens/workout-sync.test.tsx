@@ -1,8 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 import {openSection, press, see, seeNo} from '../support/actions';
 import {launchApp} from '../support/app';
+import {leaveApp, returnToApp} from '../support/appState';
 import {givenMember} from '../support/people';
-import {leaveApp, returnToApp} from '../support/scanning';
 import {allStored, server, store, stored} from '../support/server';
 import {
   givenOpenWorkout,

@@ -1,6 +1,5 @@
 /** What a person does with the camera, and around it. */
 import {act, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {fill, press} from './actions';
 import {launchApp} from './app';
 import {givenMember} from './people';
@@ -26,19 +25,3 @@ export async function typeCode(text) {
   await fill('Machine code', text);
   await press('Open machine');
 }
-
-const appStateListeners = new Set();
-
-beforeEach(() => {
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return {remove: () => appStateListeners.delete(listener)};
-  });
-});
-
-const setAppState = state =>
-  act(() => appStateListeners.forEach(listener => listener(state)));
-
-export const leaveApp = () => setAppState('background');
-
-export const returnToApp = () => setAppState('active');

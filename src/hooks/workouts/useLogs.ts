@@ -8,8 +8,8 @@ import {
   liveHistory,
   liveRecentLogs,
   RECENT_LOGS,
-  savedHistory,
 } from '../../services/workouts/queries';
+import {savedHistory} from '../../services/workouts/savedCopies';
 import type {LoadableList} from '../../utils/loadable';
 import {useLive} from '../data/useLive';
 import {usePagedLive} from '../data/usePagedLive';

@@ -2,7 +2,8 @@ import {useAccount} from '../../core/account';
 import {useBackend} from '../../core/dependencies';
 import type {Instant} from '../../domain/time';
 import {logCountAfter} from '../../domain/workouts/edits';
-import {countLogsSince, logCountKey} from '../../services/workouts/queries';
+import {logCountKey} from '../../services/workouts/keys';
+import {countLogsSince} from '../../services/workouts/queries';
 import {useMonthCount} from '../data/useMonthCount';
 import {useQueuedEdits} from './useStored';
 
