@@ -1,8 +1,9 @@
 import type {Context} from '../../functions/src/core/context';
-import {fullName, type User} from '../../src/domain/account/user';
-import type {
-  AssessmentResult,
-  AssessmentSlot,
+import type {User} from '../../src/domain/account/user';
+import {
+  asBooked,
+  type AssessmentResult,
+  type AssessmentSlot,
 } from '../../src/domain/assessments/assessment';
 import {resultFor} from '../../src/domain/assessments/coachRules';
 import {slotsOfRun} from '../../src/domain/assessments/slotRun';
@@ -54,15 +55,6 @@ function runOf(
   );
 }
 
-function bookedBy(member: User, slot: AssessmentSlot): AssessmentSlot {
-  return {
-    ...slot,
-    state: 'booked',
-    memberId: member.id,
-    memberName: fullName(member),
-  };
-}
-
 /** The coaches take the days in turn. The very first slot is booked. */
 function comingSlots(club: Club, now: Instant): AssessmentSlot[] {
   const team = coaches.filter(({staffClubId}) => staffClubId === club.id);
@@ -73,16 +65,16 @@ function comingSlots(club: Club, now: Instant): AssessmentSlot[] {
       runOf(nth(team, turn), club, date, nth(RUN_TIMES, turn)),
     )
     .map((slot, index) =>
-      index === 0 ? bookedBy(nth(members, 0), slot) : slot,
+      index === 0 ? asBooked(slot, nth(members, 0)) : slot,
     );
 }
 
 function pastSlot(member: User, daysAgo: number, now: Instant): AssessmentSlot {
   const {riverside} = clubs;
   const date = addDays(dateAt(now, riverside.timeZone), -daysAgo);
-  return bookedBy(
-    member,
+  return asBooked(
     nth(runOf(people.coach, riverside, date, '10:00'), 0),
+    member,
   );
 }
 

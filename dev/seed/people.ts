@@ -54,7 +54,10 @@ function employed(user: User, role: 'staff' | 'coach'): User {
 
 /** The people behind the test logins. */
 export const people = {
-  member: person('Lena', 'Martin', clubs.riverside, logins.member.email),
+  member: {
+    ...person('Lena', 'Martin', clubs.riverside, logins.member.email),
+    followedClubIds: [clubs.oldTown.id],
+  },
   friend: person('Tom', 'Dubois', clubs.riverside, logins.friend.email),
   staff: employed(
     person('Sam', 'Laurent', clubs.riverside, logins.staff.email),
@@ -69,7 +72,6 @@ export const people = {
     role: 'admin',
   },
 } satisfies Record<keyof typeof logins, User>;
-people.member.followedClubIds = [clubs.oldTown.id];
 
 export const coaches: User[] = [
   people.coach,

@@ -1,6 +1,6 @@
 import type {Context} from '../../functions/src/core/context';
 import {docOf} from '../../functions/src/core/documents';
-import {shortName, type User} from '../../src/domain/account/user';
+import type {User} from '../../src/domain/account/user';
 import {newId} from '../../src/domain/ids';
 import {
   type Discount,
@@ -8,7 +8,7 @@ import {
   redeem,
 } from '../../src/domain/referrals/discount';
 import {
-  REFERRAL_REWARD_PCT,
+  pendingReferral,
   type Referral,
 } from '../../src/domain/referrals/referral';
 import {dateAt, DAY} from '../../src/domain/time';
@@ -52,14 +52,9 @@ export async function seedReferrals({db, clock}: Context): Promise<void> {
   INVITATIONS.forEach(({by, daysAgo, state, discountUsed}, index) => {
     const friend = nth(locals, index);
     const referral: Referral = {
-      id: friend.id,
-      referrerId: by.id,
-      refereeId: friend.id,
-      referrerName: shortName(by),
-      refereeName: shortName(friend),
+      ...pendingReferral(by, friend),
       clubId: club.id,
       state,
-      rewardPct: REFERRAL_REWARD_PCT,
       createdAt: clock() - daysAgo * DAY,
     };
     batch.update(docOf(db, 'users', friend.id), {

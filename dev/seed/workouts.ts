@@ -1,4 +1,5 @@
 import type {Context} from '../../functions/src/core/context';
+import {collectionOf, dataOf} from '../../functions/src/core/documents';
 import {newId} from '../../src/domain/ids';
 import {
   addDays,
@@ -97,12 +98,11 @@ function pastSession(
 
 /** An exercise that has the name of a Riverside machine is linked to it. */
 export async function seedWorkouts({db, clock}: Context): Promise<void> {
-  const machines = await db
-    .collection('machines')
+  const machines = await collectionOf(db, 'machines')
     .where('clubId', '==', clubs.riverside.id)
     .get();
   const machineIdOf = (name: string) =>
-    machines.docs.find(machine => machine.get('name') === name)?.id ?? null;
+    dataOf(machines).find(machine => machine.name === name)?.id ?? null;
 
   const workouts = PLANS.map((plan, index) => ({
     ...plan,

@@ -1,3 +1,4 @@
+import {fullName, type User} from '../account/user';
 import {MINUTE, type Instant, type Period} from '../time';
 
 export type CancelReason = 'byClub' | 'lateByMember' | 'noShow';
@@ -55,6 +56,15 @@ export function asOpen(slot: AssessmentSlot): AssessmentSlot {
     cancelReason: null,
     memberId: null,
     memberName: null,
+  };
+}
+
+export function asBooked(slot: AssessmentSlot, member: User): AssessmentSlot {
+  return {
+    ...slot,
+    state: 'booked',
+    memberId: member.id,
+    memberName: fullName(member),
   };
 }
 

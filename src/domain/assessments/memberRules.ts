@@ -1,12 +1,13 @@
 /** What a member does to a slot. A repeat returns the slot that it was given. */
-import {fullName, type User} from '../account/user';
+import type {User} from '../account/user';
 import {Refusal} from '../refusal';
 import {HOUR, type Instant} from '../time';
 import {
+  asBooked,
   asCancelled,
   asOpen,
-  hasStarted,
   type AssessmentSlot,
+  hasStarted,
 } from './assessment';
 
 export const CANCELLATION_NOTICE_HOURS = 12;
@@ -58,12 +59,7 @@ export function takeSlot(
       'You can hold one assessment at a time. Cancel yours to book this one.',
     );
   }
-  return {
-    ...slot,
-    state: 'booked',
-    memberId: member.id,
-    memberName: fullName(member),
-  };
+  return asBooked(slot, member);
 }
 
 export function giveUpSlot(

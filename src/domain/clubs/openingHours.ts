@@ -63,7 +63,9 @@ export function copiedToLaterDays(
 ): OpeningHours {
   const copied = {...week};
   for (const later of WEEKDAYS.slice(WEEKDAYS.indexOf(day) + 1)) {
-    copied[later] &&= week[day];
+    if (week[later]) {
+      copied[later] = week[day];
+    }
   }
   return copied;
 }

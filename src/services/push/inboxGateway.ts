@@ -5,6 +5,7 @@ import type {
   Notification,
   PushMessage,
 } from '../../domain/push/notification';
+import type {Instant} from '../../domain/time';
 import {signedInUser} from '../auth';
 import {answered} from '../firebase/answered';
 import type {Backend} from '../firebase/backend';
@@ -18,17 +19,15 @@ function watchArrivals(
   onArrival: (message: Notification) => void,
 ) {
   const seen = new Set<string>();
-  let newestAtStart: number | undefined;
+  let newestAtStart: Instant | undefined;
+
+  // Reading one brings an older one into the list, which is no arrival.
+  const isArrival = ({id, createdAt}: Notification) =>
+    newestAtStart !== undefined && createdAt >= newestAtStart && !seen.has(id);
 
   return liveUnreadNotifications(backend, userId).watch(
     unread => {
-      unread
-        .filter(
-          ({id, createdAt}) =>
-            !seen.has(id) && createdAt >= (newestAtStart ?? Infinity),
-        )
-        .reverse()
-        .forEach(onArrival);
+      unread.filter(isArrival).reverse().forEach(onArrival);
       unread.forEach(({id}) => seen.add(id));
       newestAtStart ??= unread[0]?.createdAt ?? 0;
     },
