@@ -1,6 +1,15 @@
 import {useDependencies} from '../../core/dependencies';
-import type {Credentials, NewProfile, SignUp} from '../../domain/account/calls';
-import {requestPasswordReset, signIn} from '../../services/auth';
+import type {
+  Credentials,
+  NewProfile,
+  PasswordChange,
+  SignUp,
+} from '../../domain/account/calls';
+import {
+  changePassword,
+  requestPasswordReset,
+  signIn,
+} from '../../services/auth';
 import {finishSignUp, startSignUp} from '../../services/signUp';
 
 export function useAuthActions() {
@@ -13,5 +22,6 @@ export function useAuthActions() {
       finishSignUp(backend, device.storage, profile),
     requestPasswordReset: (email: string) =>
       requestPasswordReset(backend, email),
+    changePassword: (change: PasswordChange) => changePassword(backend, change),
   };
 }

@@ -6,11 +6,11 @@ import {
   Text,
 } from '../../components';
 import {PASSWORD_HINT, passwordChangeSchema} from '../../domain/account/calls';
-import {useChangePassword} from '../../hooks/account/useChangePassword';
+import {useAuthActions} from '../../hooks/account/useAuthActions';
 import {useForm} from '../../hooks/useForm';
 
 const ChangePasswordScreen = () => {
-  const changePassword = useChangePassword();
+  const {changePassword} = useAuthActions();
   const form = useForm({
     schema: passwordChangeSchema,
     initialValues: {currentPassword: '', password: ''},
