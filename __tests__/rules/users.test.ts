@@ -29,6 +29,7 @@ test.each([
   {homeClubId: 'oldTown'},
   {followedClubIds: ['oldTown']},
   {pushOptIn: true},
+  {pushOptInAnswered: true},
 ])('a member may set %j', async changes => {
   await expectAllowed(updateOwn(changes));
 });
@@ -47,6 +48,7 @@ test.each([
   ['a followed club that does not exist', {followedClubIds: ['nowhere']}],
   ['21 followed clubs', {followedClubIds: Array(21).fill('oldTown')}],
   ['an opt-in that is text', {pushOptIn: 'yes'}],
+  ['an answer to the news invitation that is text', {pushOptInAnswered: 'yes'}],
 ])('a member may not set %s', async (_, changes) => {
   await expectDenied(updateOwn(changes));
 });

@@ -125,7 +125,10 @@ describe('forgetting a coach', () => {
 
     await forgetAssessments(server, coach.id);
 
-    expect(await storedResult(slot)).toBeDefined();
+    expect(await storedResult(slot)).toMatchObject({
+      memberId: member.id,
+      weightKg: 70,
+    });
   });
 });
 
