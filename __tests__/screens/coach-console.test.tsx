@@ -7,6 +7,7 @@ import {
   pickDateTime,
   press,
   see,
+  seeNo,
 } from '../support/actions';
 import {launchApp} from '../support/app';
 import {
@@ -17,7 +18,7 @@ import {
 } from '../support/assessments';
 import {givenCoach, givenMember} from '../support/people';
 import {allStored} from '../support/server';
-import {inDays} from '../support/sessions';
+import {givenSession, inDays} from '../support/sessions';
 
 let coach, member;
 
@@ -55,6 +56,27 @@ test('a coach publishes a run, and its slots show on that day', async () => {
   await see(/2 slots published/);
   expect(await see('14:00')).toBeVisible();
   expect(await see('14:30')).toBeVisible();
+});
+
+test("a coach's day lists only the classes that they teach", async () => {
+  await givenSession({name: 'Lunch HIIT', coachId: coach.id});
+  await givenSession({name: 'Stretch'});
+  await openConsole();
+
+  await pressDayOf(inDays(1));
+
+  expect(await see('Lunch HIIT')).toBeVisible();
+  await seeNo('Stretch');
+});
+
+test('a class that they teach leads to its booking list', async () => {
+  await givenSession({name: 'Lunch HIIT', coachId: coach.id});
+  await openConsole();
+  await pressDayOf(inDays(1));
+
+  await press(/Lunch HIIT/);
+
+  expect(await see('Nobody is booked')).toBeVisible();
 });
 
 test('a run that overlaps a slot is refused in the form', async () => {

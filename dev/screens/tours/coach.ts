@@ -1,6 +1,14 @@
 import {logins} from '../../seed/logins';
 import type {Phone} from '../phone';
 
+/** The seed's first slots are tomorrow, or today if midnight has passed since. */
+async function openFirstSlots(phone: Phone): Promise<void> {
+  const areToday = await phone.page
+    .getByRole('button', {name: /09:00/})
+    .isVisible();
+  await phone.openDay(areToday ? 0 : 1);
+}
+
 async function publishSlots(phone: Phone): Promise<void> {
   await phone.press('Publish slots');
   await phone.pickDateTime('First slot at', '11:00');
@@ -37,7 +45,7 @@ export default async function (phone: Phone): Promise<void> {
   await phone.signIn(logins.coach.email);
   await phone.openSection('Coach console');
   await phone.shot('coach-empty-day');
-  await phone.openDay(1);
+  await openFirstSlots(phone);
   await phone.shot('coach-console');
 
   await publishSlots(phone);

@@ -19,17 +19,20 @@ import {
   useSlotsOnDay,
 } from '../../hooks/assessments/useCoachSlots';
 import {useStaffClub} from '../../hooks/clubs/useStaffClub';
+import {useOnline} from '../../hooks/data/useOnline';
 import {useNow} from '../../hooks/useNow';
 import {useSelectedDay} from '../../hooks/useSelectedDay';
-import {dayName, foreignZoneName, shortDay} from '../../utils/dateWording';
+import {foreignZoneName, shortDay} from '../../utils/dateWording';
 import {joinFacts} from '../../utils/joinFacts';
 import SlotRow from './SlotRow';
+import TaughtClassesCard from './TaughtClassesCard';
 
 const WEEKS_BACK = 52;
 
 const CoachConsoleScreen = () => {
   const {navigate} = useNavigation();
   const {userId} = useAccount();
+  const online = useOnline();
   const now = useNow();
   const staffClub = useStaffClub();
   const {club} = staffClub;
@@ -71,12 +74,10 @@ const CoachConsoleScreen = () => {
               />
             </Card>
           )}
+          <TaughtClassesCard club={club} date={day.selected} />
         </>
       }
-      heading={joinFacts(
-        dayName(day.selected, day.today),
-        foreignZoneName(timeZone, now),
-      )}
+      heading={joinFacts('Assessments', foreignZoneName(timeZone, now))}
       headingAction={{
         label: showAll ? 'Only mine' : 'All coaches',
         onPress: () => setShowAll(!showAll),
@@ -101,6 +102,7 @@ const CoachConsoleScreen = () => {
         <Button
           label="Publish slots"
           icon="plus"
+          disabled={!online}
           onPress={() => navigate('PublishSlots', {date: day.selected})}
         />
       }

@@ -54,7 +54,7 @@ const PublishSlotsScreen = ({
         <SideBySide>
           <DateTimeField
             name="date"
-            label="Day"
+            label="Date"
             mode="date"
             startAt={today}
             min={today}
@@ -70,7 +70,7 @@ const PublishSlotsScreen = ({
         <SideBySide>
           <TextField
             name="durationMin"
-            label="Length (min)"
+            label="Duration (min)"
             inputMode="numeric"
           />
           <TextField name="breakMin" label="Break (min)" inputMode="numeric" />
