@@ -4,6 +4,7 @@ import {control, fill, openSection, press, see} from '../support/actions';
 import {launchApp} from '../support/app';
 import {givenClub} from '../support/clubs';
 import {givenMember, givenStaff} from '../support/people';
+import {givenDiscount} from '../support/referrals';
 import {givenSession} from '../support/sessions';
 
 let helene, session;
@@ -49,6 +50,15 @@ test('a search without a match says what else to try', async () => {
   await lookUp('nobody here');
 
   expect(await see(/Check the spelling/)).toBeVisible();
+});
+
+test("a member's discounts open without a second search", async () => {
+  await givenDiscount({owner: helene});
+  await openHelene();
+
+  await press('See discounts');
+
+  expect(await see('10% off')).toBeVisible();
 });
 
 test('staff book a class for the member', async () => {

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {Icon, IconButton, InlineError, Row, TextButton} from '../../components';
 import {isActive, type Booking} from '../../domain/booking/booking';
@@ -12,6 +12,8 @@ import {space} from '../../utils/spacing';
 import {lookOf, offersStep, stepFor} from './attendee';
 
 const MARK_SIZE = 28;
+/** With less room for the mark and the name, the buttons move under them. */
+const NARROWEST_NAME = 130;
 
 interface AttendeeRowProps {
   booking: Booking;
@@ -22,6 +24,7 @@ interface AttendeeRowProps {
 /** Each row waits for the server alone, so that a queue can be tapped through. */
 const AttendeeRow = ({booking, isFull, now}: AttendeeRowProps) => {
   const {sessionId, userId} = booking;
+  const {fontScale} = useWindowDimensions();
   const name = memberNameOn(booking);
   const {icon, tone, caption} = lookOf(booking);
   const step = stepFor(booking);
@@ -70,7 +73,12 @@ const AttendeeRow = ({booking, isFull, now}: AttendeeRowProps) => {
 
   return (
     <View style={error && styles.withError}>
-      <Row leading={mark} title={name} caption={caption} action={actions} />
+      <View style={styles.row}>
+        <View style={[styles.name, {flexBasis: NARROWEST_NAME * fontScale}]}>
+          <Row leading={mark} title={name} caption={caption} />
+        </View>
+        {actions}
+      </View>
       <InlineError error={error} />
     </View>
   );
@@ -79,6 +87,13 @@ const AttendeeRow = ({booking, isFull, now}: AttendeeRowProps) => {
 export default memo(AttendeeRow);
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  name: {flexGrow: 1, flexShrink: 1},
   // The last touch target reaches into the card's padding.
   actions: {flexDirection: 'row', marginRight: -space.sm},
   withError: {paddingBottom: space.md},

@@ -6,6 +6,7 @@ import {
   IconButton,
   InlineError,
   ListFrame,
+  SideBySide,
 } from '../../components';
 import type {Person} from '../../domain/desk/person';
 import {useStaffClub} from '../../hooks/clubs/useStaffClub';
@@ -57,11 +58,18 @@ const MemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
       footer={
         <>
           <InlineError error={cancelling.error} />
-          <Button
-            label="Book a class"
-            disabled={!online}
-            onPress={() => navigate('BookForMember', {person})}
-          />
+          <SideBySide>
+            <Button
+              label="See discounts"
+              look="outlined"
+              onPress={() => navigate('MemberDiscounts', {member: person})}
+            />
+            <Button
+              label="Book a class"
+              disabled={!online}
+              onPress={() => navigate('BookForMember', {person})}
+            />
+          </SideBySide>
         </>
       }
     />

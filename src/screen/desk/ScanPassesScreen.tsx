@@ -9,6 +9,7 @@ import {
   QrScanner,
   Rows,
   ScrollFrame,
+  Text,
 } from '../../components';
 import {useSession} from '../../hooks/booking/useSession';
 import {usePassScans, type PassScan} from '../../hooks/desk/usePassScans';
@@ -37,10 +38,13 @@ const ScanPassesScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
 
   return (
     <ScrollFrame
-      title={`Scan passes for ${session.data.className}`}
+      title="Scan passes"
       offlineNote="Reconnect to check people in.">
       <QrScanner onCode={scan} />
       <Card title={checkedInText(session.data)}>
+        <Text tone="muted" numberOfLines={1} style={styles.className}>
+          {session.data.className}
+        </Text>
         {scans.length === 0 ? (
           <EmptyState
             icon="card-account-details-outline"
@@ -58,6 +62,7 @@ const ScanPassesScreen = ({route}: StaticScreenProps<{sessionId: string}>) => {
 export default ScanPassesScreen;
 
 const styles = StyleSheet.create({
+  className: {marginTop: -space.md},
   // As high as a name with its outcome, so the list holds still when one comes.
   scan: {
     minHeight: 70,
