@@ -74,6 +74,13 @@ describe('with four weeks of history', () => {
     );
   });
 
+  test('advice leads to the sessions of the next such weekday', async () => {
+    await press(/Cycle 45/);
+
+    const day = formatInstant(inDays(6), 'Europe/Paris', 'dddd D MMMM');
+    expect(await see(new RegExp(day))).toBeVisible();
+  });
+
   test.each([
     ['Fill rate', '95%', '25%'],
     ['Left waiting', '5', '0'],

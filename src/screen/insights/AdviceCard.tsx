@@ -1,7 +1,7 @@
-import {Card, Row, Rows, Tag, Text, TimeBlock} from '../../components';
+import {Card, Rows, Text} from '../../components';
 import type {WeeklySlot} from '../../domain/insights/advice';
 import type {Tone} from '../../utils/palette';
-import {shortWeekdayName} from '../../utils/weekdayNames';
+import AdviceRow from './AdviceRow';
 
 interface AdviceCardProps {
   title: string;
@@ -26,18 +26,7 @@ const AdviceCard = ({
     <Rows
       items={slots}
       renderItem={slot => (
-        <Row
-          leading={
-            <TimeBlock
-              time={slot.time}
-              caption={shortWeekdayName(slot.weekday)}
-              color={slot.color}
-            />
-          }
-          title={slot.className}
-          caption={`Last ${slot.sessions} sessions`}
-          status={<Tag label={reasonFor(slot)} tone={tone} />}
-        />
+        <AdviceRow slot={slot} reason={reasonFor(slot)} tone={tone} />
       )}
     />
   </Card>
