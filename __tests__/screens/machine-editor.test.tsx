@@ -47,7 +47,7 @@ test('an edit shows in the list', async () => {
   await press(/Leg press/);
   await fill('Name', 'Seated leg press');
 
-  await press('Save changes');
+  await press('Save machine');
 
   expect(await control(/Seated leg press/)).toBeVisible();
 });

@@ -58,7 +58,7 @@ test('the first admin is led to create a club, and goes on to Home', async () =>
 test('a short code in use is a field error, and what was typed stays', async () => {
   await openClubs();
 
-  await press('Add a club');
+  await press('New club');
   await saveNewClub('lyo');
 
   await see('Riverside already uses this short code.');
@@ -82,7 +82,7 @@ test("Monday's hours are copied to the open days after it", async () => {
 
 test('the time zone follows the country', async () => {
   await openClubs();
-  await press('Add a club');
+  await press('New club');
 
   await press('Country');
   await fill('Search', 'united k');

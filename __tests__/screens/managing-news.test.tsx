@@ -25,7 +25,7 @@ test('staff correct an item', async () => {
   await press('Suana closed');
 
   await fill('Title', 'Sauna closed');
-  await press('Save');
+  await press('Save news');
 
   expect(await see('Sauna closed')).toBeVisible();
 });

@@ -8,7 +8,7 @@ async function tourClubs(phone: Phone): Promise<void> {
   await phone.shot('clubs-empty');
   await phone.press('Clear search');
 
-  await phone.press('Add a club');
+  await phone.press('New club');
   await phone.fill('Name', 'Harbour');
   await phone.fill('Contact e-mail', 'harbour@spotwell.test');
   await phone.fill('City', 'Marseille');

@@ -17,7 +17,10 @@ async function addAClass(phone: Phone): Promise<void> {
   await phone.shot('classes-empty');
   await phone.press('New class');
   await phone.fill('Name', 'Stretch');
-  await phone.fill('Description', 'Controlled floor work for a strong back.');
+  await phone.fill(
+    'Description (optional)',
+    'Controlled floor work for a strong back.',
+  );
   await phone.press('Indigo');
   await phone.press('Save class');
   await phone.see('already has a class');
@@ -30,7 +33,7 @@ async function addAClass(phone: Phone): Promise<void> {
 
 async function planIt(phone: Phone): Promise<void> {
   await phone.press('Sessions');
-  await phone.openDay(DAYS_AHEAD);
+  await phone.press(formatDate(firstDay, 'dddd D MMMM'));
   await phone.shot('sessions');
   await phone.press('New session');
   await phone.press('Class');
@@ -40,10 +43,10 @@ async function planIt(phone: Phone): Promise<void> {
   await phone.press(formatDate(addDays(firstDay, 1), 'ddd'));
   await phone.pickDateTime('Until', addDays(firstDay, 27));
   await phone.shot('new-session');
-  await phone.fill('Room', 'Loft');
-  await phone.fill('Capacity', '201');
   await phone.press('Coach');
   await phone.press('Inès Roux');
+  await phone.fill('Room', 'Loft');
+  await phone.fill('Capacity', '201');
   await phone.press('Add 8 sessions');
   await phone.shot('new-session-error');
   await phone.fill('Capacity', '14');

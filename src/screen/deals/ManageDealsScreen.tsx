@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {Button, ListFrame, Tabs} from '../../components';
 import {useMembership} from '../../core/account';
 import {useCall} from '../../hooks/data/useCall';
+import {useOnline} from '../../hooks/data/useOnline';
 import {useAdminToday} from '../../hooks/deals/useAdminToday';
 import {useManagedDeals} from '../../hooks/deals/useManagedDeals';
 import {dealClubs, dealTiming} from '../../utils/dealWording';
@@ -33,6 +34,7 @@ const WORDING = {
 
 const ManageDealsScreen = () => {
   const navigation = useNavigation();
+  const online = useOnline();
   const {clubs} = useMembership();
   const today = useAdminToday();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Current');
@@ -61,6 +63,7 @@ const ManageDealsScreen = () => {
         <Button
           label="Add a deal"
           icon="plus"
+          disabled={!online}
           onPress={() => navigation.navigate('DealEditor', {})}
         />
       }

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button, ListFrame} from '../../components';
 import {useCall} from '../../hooks/data/useCall';
+import {useOnline} from '../../hooks/data/useOnline';
 import {usePagedPartners} from '../../hooks/deals/usePartners';
 import PartnerMark from './PartnerMark';
 import RemovableRow from './RemovableRow';
 
 const PartnersScreen = () => {
   const navigation = useNavigation();
+  const online = useOnline();
   const partners = usePagedPartners();
   const {mutateAsync: removePartner} = useCall('removePartner');
 
@@ -35,6 +37,7 @@ const PartnersScreen = () => {
         <Button
           label="Add a partner"
           icon="plus"
+          disabled={!online}
           onPress={() => navigation.navigate('PartnerEditor', {})}
         />
       }

@@ -17,13 +17,13 @@ const EditMachineScreen = ({route}: StaticScreenProps<{machine: Machine}>) => {
 
   return (
     <MachineForm
-      title={`Edit ${machine.qrCode}`}
-      submitLabel="Save changes"
+      title="Edit machine"
+      submitLabel="Save machine"
       initial={machine}
-      onSave={save}>
-      <LabelCard machine={machine} />
-      <RetirementCard machine={machine} />
-    </MachineForm>
+      onSave={save}
+      above={<LabelCard machine={machine} />}
+      below={<RetirementCard machine={machine} />}
+    />
   );
 };
 

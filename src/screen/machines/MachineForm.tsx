@@ -20,14 +20,16 @@ interface MachineFormProps {
   submitLabel: string;
   initial: MachineDetails;
   onSave(details: MachineDetails): Promise<void>;
-  /** Cards that follow the fields. */
-  children?: ReactNode;
+  /** Cards before and after the fields. */
+  above?: ReactNode;
+  below?: ReactNode;
 }
 
 const MachineForm = ({
   initial,
   onSave,
-  children,
+  above,
+  below,
   ...labels
 }: MachineFormProps) => {
   const form = useForm({
@@ -41,8 +43,9 @@ const MachineForm = ({
 
   return (
     <FormFrame {...labels} form={form}>
+      {above}
       <Card>
-        <TextField name="name" label="Name" placeholder="Leg press" />
+        <TextField name="name" label="Name" placeholder="Such as Leg press" />
         <SelectField
           name="category"
           label="Category"
@@ -59,7 +62,7 @@ const MachineForm = ({
         />
         <TextField name="safety" label="Safety notes (optional)" multiline />
       </Card>
-      {children}
+      {below}
     </FormFrame>
   );
 };

@@ -14,7 +14,7 @@ const RetiredMachines = ({club, clubSelector, tabs}: MachineListProps) => {
       source={machines}
       empty={{
         icon: 'archive-outline',
-        title: 'Nothing is retired',
+        title: 'Nothing retired',
         hint: 'A machine that you retire waits here, and can be brought back.',
       }}
       renderItem={machine => <MachineRow machine={machine} />}

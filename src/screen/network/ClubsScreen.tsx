@@ -4,10 +4,12 @@ import {Button, ListFrame, Row, SearchBox, Tag} from '../../components';
 import {useMembership} from '../../core/account';
 import {clubsMatching} from '../../domain/clubs/club';
 import {useProfileAndClubs} from '../../hooks/account/useProfileAndClubs';
+import {useOnline} from '../../hooks/data/useOnline';
 import {joinFacts} from '../../utils/joinFacts';
 
 const ClubsScreen = () => {
   const navigation = useNavigation();
+  const online = useOnline();
   const {clubs} = useMembership();
   const {error, refetch} = useProfileAndClubs();
   const [search, setSearch] = useState('');
@@ -39,8 +41,9 @@ const ClubsScreen = () => {
       )}
       footer={
         <Button
-          label="Add a club"
+          label="New club"
           icon="plus"
+          disabled={!online}
           onPress={() => navigation.navigate('ClubEditor', {})}
         />
       }

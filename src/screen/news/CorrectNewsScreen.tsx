@@ -61,7 +61,7 @@ const CorrectNewsScreen = ({route}: StaticScreenProps<{item: NewsItem}>) => {
     <FormFrame
       title="Edit news"
       form={form}
-      submitLabel={form.values.sendPush ? 'Save and notify' : 'Save'}>
+      submitLabel={form.values.sendPush ? 'Save and notify' : 'Save news'}>
       <NewsFields clubId={item.clubId} canPush={canStillPush(item)} />
       <Card>
         <InlineError error={remove.error} />

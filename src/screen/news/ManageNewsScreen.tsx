@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button, ClubSelector, ListFrame, Row, Tag} from '../../components';
 import type {NewsItem} from '../../domain/news/newsItem';
 import {useStaffClub} from '../../hooks/clubs/useStaffClub';
+import {useOnline} from '../../hooks/data/useOnline';
 import {useNews} from '../../hooks/news/useNews';
 import {useNow} from '../../hooks/useNow';
 import {timeAgo} from '../../utils/dateWording';
@@ -24,6 +25,7 @@ function pushStatus({pushed, pushRequest}: NewsItem): {
 
 const ManageNewsScreen = () => {
   const navigation = useNavigation();
+  const online = useOnline();
   const now = useNow();
   const staffClub = useStaffClub();
   const {id: clubId, timeZone} = staffClub.club;
@@ -36,7 +38,8 @@ const ManageNewsScreen = () => {
       footer={
         <Button
           label="Write news"
-          icon="pencil-outline"
+          icon="plus"
+          disabled={!online}
           onPress={() => navigation.navigate('WriteNews', {clubId})}
         />
       }

@@ -51,8 +51,8 @@ const ClassForm = ({club, stored}: ClassFormProps) => {
         <ColorField />
         <TextField
           name="description"
-          label="Description"
-          hint="Optional. Members read this before they book."
+          label="Description (optional)"
+          hint="Members read this before they book."
           multiline
         />
       </Card>

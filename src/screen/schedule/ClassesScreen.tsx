@@ -54,7 +54,7 @@ const ClassesScreen = () => {
       />
     ) : (
       <IconButton
-        icon="archive-arrow-down-outline"
+        icon="trash-can-outline"
         tone="muted"
         label={`Remove ${classType.name}`}
         disabled={!online || isPending}

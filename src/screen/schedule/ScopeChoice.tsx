@@ -13,13 +13,14 @@ const ScopeChoice = ({
   <Labelled label="Apply to" hint={chosen.hint}>
     <View role="radiogroup" style={styles.choices}>
       {options.map(({scope, label}) => (
-        <Chip
-          key={scope}
-          role="radio"
-          label={label}
-          checked={scope === chosen.scope}
-          onPress={() => onChoose(scope)}
-        />
+        <View key={scope} style={styles.choice}>
+          <Chip
+            role="radio"
+            label={label}
+            checked={scope === chosen.scope}
+            onPress={() => onChoose(scope)}
+          />
+        </View>
       ))}
     </View>
   </Labelled>
@@ -29,4 +30,5 @@ export default ScopeChoice;
 
 const styles = StyleSheet.create({
   choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  choice: {flexGrow: 1},
 });

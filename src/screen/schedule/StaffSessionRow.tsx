@@ -11,7 +11,7 @@ function headcount(session: Session, now: Instant): string {
     ? `${attendedCount} of ${bookedCount} attended`
     : joinFacts(
         `${bookedCount} of ${capacity} booked`,
-        waitlistCount > 0 && `${waitlistCount} waiting`,
+        waitlistCount > 0 && `${waitlistCount}\u00a0waiting`,
       );
 }
 
