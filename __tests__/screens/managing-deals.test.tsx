@@ -22,7 +22,7 @@ test('an admin adds a partner to a category in use', async () => {
   await givenPartner({category: 'Gear'});
   await openAsAdmin('Partners');
 
-  await press('Add a partner');
+  await press('New partner');
   await fill('Name', 'Atelier Vélo');
   await press('Gear');
   await press('Save partner');
@@ -37,7 +37,7 @@ test("another partner's name is a field error", async () => {
   await givenPartner({name: 'Stride'});
   await openAsAdmin('Partners');
 
-  await press('Add a partner');
+  await press('New partner');
   await fill('Name', ' stride');
   await fill('Category', 'Shoes');
   await press('Save partner');
@@ -61,7 +61,7 @@ test('an admin adds a deal for one club', async () => {
   const club = await givenClub({name: 'Old Town'});
   await openAsAdmin('Deals');
 
-  await press('Add a deal');
+  await press('New deal');
   await choose('Partner', partner.name);
   await fill('Title', 'Free socks');
   await fill('Terms', 'With any pair of shoes.');

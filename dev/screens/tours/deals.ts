@@ -17,7 +17,7 @@ async function managePartners(phone: Phone): Promise<void> {
   await phone.press('Remove Green Bowl');
   await phone.shot('partners-remove');
   await phone.press('Keep it');
-  await phone.press('Add a partner');
+  await phone.press('New partner');
   await phone.fill('Name', 'green bowl');
   await phone.press('Food');
   await phone.press('Save partner');
@@ -45,7 +45,7 @@ async function manageDeals(phone: Phone): Promise<void> {
   await phone.press('Yes, remove');
   await phone.see('No ended deals');
   await phone.shot('deals-ended-empty');
-  await phone.press('Add a deal');
+  await phone.press('New deal');
   await phone.press('Save deal');
   await phone.see('Choose a partner.');
   await phone.shot('deal-editor-error');

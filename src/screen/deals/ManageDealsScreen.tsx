@@ -61,7 +61,7 @@ const ManageDealsScreen = () => {
       )}
       footer={
         <Button
-          label="Add a deal"
+          label="New deal"
           icon="plus"
           disabled={!online}
           onPress={() => navigation.navigate('DealEditor', {})}

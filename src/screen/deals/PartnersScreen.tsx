@@ -35,7 +35,7 @@ const PartnersScreen = () => {
       )}
       footer={
         <Button
-          label="Add a partner"
+          label="New partner"
           icon="plus"
           disabled={!online}
           onPress={() => navigation.navigate('PartnerEditor', {})}
