@@ -45,10 +45,13 @@ export async function allStored(collection) {
   );
 }
 
-async function empty(port, path) {
+async function empty(port, path, retries = 3) {
   const url = `http://127.0.0.1:${port}/emulator/v1/projects/${TEST_PROJECT_ID}/${path}`;
   const response = await fetch(url, {method: 'DELETE'});
-  if (!response.ok) {
+  // A trigger that the last test set off can still be in a transaction.
+  if (response.status === 409 && retries > 0) {
+    await empty(port, path, retries - 1);
+  } else if (!response.ok) {
     throw new Error(`Could not empty ${path}: ${await response.text()}`);
   }
 }
