@@ -1,6 +1,6 @@
 type Cleanup = () => unknown;
 
-export type OnExit = (cleanup: Cleanup) => void;
+type OnExit = (cleanup: Cleanup) => void;
 
 /**
  * Runs a command's work, then its cleanups in reverse order, whether the work

@@ -13,7 +13,7 @@ import {
   writeConfig,
 } from './projectFolder';
 
-export interface EmulatorOptions extends CliOptions {
+interface EmulatorOptions extends CliOptions {
   /** Free ports by default. */
   ports?: EmulatorPorts;
   /** The address to listen on; loopback by default. */

@@ -1,12 +1,6 @@
-import type {Query} from 'firebase-admin/firestore';
 import {readSearch} from '../../../src/domain/account/searchKeys';
-import type {User} from '../../../src/domain/account/user';
 import {peopleSearchSchema} from '../../../src/domain/desk/calls';
-import {
-  MAX_PEOPLE_FOUND,
-  personOf,
-  type Person,
-} from '../../../src/domain/desk/person';
+import {MAX_PEOPLE_FOUND, personOf} from '../../../src/domain/desk/person';
 import {byName} from '../../../src/domain/text';
 import {requireStaff, requireWorksAtActive} from '../core/access';
 import {collectionOf, dataOf} from '../core/documents';
@@ -16,22 +10,7 @@ import {parseInput} from '../core/parseInput';
 /** More than are returned, since not everyone who has a key matches in full. */
 const MOST_READ = 2 * MAX_PEOPLE_FOUND;
 
-async function matchesAmong(
-  users: Query<User>,
-  typed: string,
-): Promise<Person[]> {
-  const search = readSearch(typed);
-  const candidates = await users
-    .where('searchKeys', 'array-contains-any', search.keys)
-    .limit(MOST_READ)
-    .get();
-  return dataOf(candidates).filter(search.matches).map(personOf).sort(byName);
-}
-
-/**
- * Members train at any club, so any desk can find anyone. The club's own come
- * first, from a query of their own: namesakes elsewhere could fill a shared one.
- */
+/** Members train at any club, so any desk can find anyone. The club's own come first. */
 export const findPeople: Handler<'findPeople'> = async (
   context,
   caller,
@@ -41,11 +20,19 @@ export const findPeople: Handler<'findPeople'> = async (
   const {clubId, search} = parseInput(peopleSearchSchema, data);
   await requireWorksAtActive(context.db, staff, clubId);
 
-  const users = collectionOf(context.db, 'users');
-  const [local, anywhere] = await Promise.all([
-    matchesAmong(users.where('homeClubId', '==', clubId), search),
-    matchesAmong(users, search),
-  ]);
-  const visitors = anywhere.filter(({homeClubId}) => homeClubId !== clubId);
-  return [...local, ...visitors].slice(0, MAX_PEOPLE_FOUND);
+  const {keys, matches} = readSearch(search);
+  const candidates = collectionOf(context.db, 'users')
+    .where('searchKeys', 'array-contains-any', keys)
+    .limit(MOST_READ);
+  const found = dataOf(await candidates.get());
+  const visitors = found.filter(({homeClubId}) => homeClubId !== clubId);
+  // In a full page, namesakes at other clubs may have crowded the locals out.
+  const locals =
+    found.length === MOST_READ
+      ? dataOf(await candidates.where('homeClubId', '==', clubId).get())
+      : found.filter(({homeClubId}) => homeClubId === clubId);
+
+  return [locals, visitors]
+    .flatMap(users => users.filter(matches).map(personOf).sort(byName))
+    .slice(0, MAX_PEOPLE_FOUND);
 };
