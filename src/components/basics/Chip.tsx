@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {usePalette} from '../../utils/palette';
-import {radius} from '../../utils/spacing';
+import {radius, space} from '../../utils/spacing';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -37,5 +37,10 @@ const Chip = ({label, role, checked, onPress}: ChipProps) => {
 export default Chip;
 
 const styles = StyleSheet.create({
-  chip: {paddingHorizontal: 16, borderRadius: radius.pill},
+  chip: {
+    flexShrink: 1,
+    paddingHorizontal: 16,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
 });

@@ -5,3 +5,6 @@ import {createContext} from 'react';
  * cannot scroll should set one.
  */
 export const TextGrowthLimit = createContext<number | undefined>(undefined);
+
+/** Any larger, a header, footer or toast would fill a small phone. */
+export const MOST_PINNED_TEXT_GROWTH = 1.5;

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../utils/spacing';
+import {useHasHugeText} from '../../utils/useHasHugeText';
 import Text from '../basics/Text';
 import TextButton, {type TextButtonProps} from '../basics/TextButton';
 
@@ -8,24 +9,32 @@ interface CardHeadingProps {
   action?: TextButtonProps;
 }
 
-const CardHeading = ({title, action}: CardHeadingProps) => (
-  <View style={[styles.heading, action && styles.withAction]}>
-    <Text role="heading" variant="title" style={styles.title}>
-      {title}
-    </Text>
-    {action && <TextButton {...action} />}
-  </View>
-);
+const CardHeading = ({title, action}: CardHeadingProps) => {
+  const withAction = useHasHugeText() ? styles.wrapping : styles.oneLine;
+  return (
+    <View style={[styles.heading, action && withAction]}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+};
 
 export default CardHeading;
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},
   // The button's touch target reaches into the card's padding.
-  withAction: {
+  oneLine: {
     marginTop: -space.md,
     marginBottom: -space.sm,
     marginRight: -space.sm,
   },
-  title: {flex: 1},
+  wrapping: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginRight: -space.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useDevice} from '../../core/dependencies';
 import {usePalette} from '../../utils/palette';
 import {CONTROL_HEIGHT, radius, space} from '../../utils/spacing';
+import {useHasHugeText} from '../../utils/useHasHugeText';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
@@ -15,6 +16,7 @@ interface CopyableCodeProps {
 const CopyableCode = ({code}: CopyableCodeProps) => {
   const palette = usePalette();
   const {clipboard} = useDevice();
+  const iconOnly = useHasHugeText();
 
   const copy = () => {
     clipboard.copy(code);
@@ -33,9 +35,11 @@ const CopyableCode = ({code}: CopyableCodeProps) => {
         {code}
       </Text>
       <Icon name="content-copy" tone="primary" size={18} />
-      <Text variant="bodyStrong" tone="primary">
-        Copy
-      </Text>
+      {!iconOnly && (
+        <Text variant="bodyStrong" tone="primary">
+          Copy
+        </Text>
+      )}
     </Touchable>
   );
 };

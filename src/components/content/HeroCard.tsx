@@ -6,6 +6,8 @@ import Card from './Card';
 import Ring, {type RingProps} from './Ring';
 
 const OVERLAP = 46;
+/** A word has to fit beside the ring. */
+const MOST_TEXT_GROWTH = 1.3;
 
 interface SideFigureProps {
   figure: string;
@@ -14,10 +16,18 @@ interface SideFigureProps {
 
 const SideFigure = ({figure, caption}: SideFigureProps) => (
   <View accessible aria-label={`${figure} ${caption}`} style={styles.side}>
-    <Text variant="header" tone="onHero" centered maxFontSizeMultiplier={1.5}>
+    <Text
+      variant="header"
+      tone="onHero"
+      centered
+      maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
       {figure}
     </Text>
-    <Text variant="caption" tone="onHero" centered maxFontSizeMultiplier={1.5}>
+    <Text
+      variant="caption"
+      tone="onHero"
+      centered
+      maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
       {caption}
     </Text>
   </View>

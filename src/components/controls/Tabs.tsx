@@ -4,6 +4,9 @@ import {radius, space} from '../../utils/spacing';
 import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
 
+/** A tab's word has to fit in its share of the screen. */
+const MOST_TEXT_GROWTH = 1.5;
+
 interface TabsProps<Label> {
   labels: readonly Label[];
   selected: Label;
@@ -35,6 +38,7 @@ const Tabs = <Label extends string>({
           <Text
             variant="bodyStrong"
             tone={label === selected ? 'header' : 'onHero'}
+            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
             centered>
             {label}
           </Text>

@@ -56,7 +56,9 @@ const ConfirmProvider = ({children}: ConfirmProviderProps) => {
               <Text role="heading" variant="header">
                 {asked.title}
               </Text>
-              <Text tone="muted">{asked.message}</Text>
+              <Text tone="muted" style={styles.message}>
+                {asked.message}
+              </Text>
               <Button
                 label={asked.confirmLabel}
                 look={asked.destructive ? 'destructive' : 'filled'}
@@ -84,4 +86,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingBottom: space.xl,
   },
+  message: {marginBottom: space.sm},
 });

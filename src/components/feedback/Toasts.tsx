@@ -10,6 +10,7 @@ import {usePalette} from '../../utils/palette';
 import {radius, space, TOUCH_TARGET} from '../../utils/spacing';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
+import {MOST_PINNED_TEXT_GROWTH, TextGrowthLimit} from '../basics/textGrowth';
 import Touchable from '../basics/Touchable';
 
 /** Toasts are for success. An error belongs inline, beside what failed. */
@@ -75,7 +76,9 @@ const config: ToastConfig = {
 };
 
 const Toasts = () => (
-  <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />
+  <TextGrowthLimit value={MOST_PINNED_TEXT_GROWTH}>
+    <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />
+  </TextGrowthLimit>
 );
 
 export default Toasts;

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Logo from '../../assets/Logo';
@@ -9,7 +9,8 @@ import Text from '../basics/Text';
 import Card from '../content/Card';
 import Backdrop from './Backdrop';
 
-const BACKDROP_HEIGHT = 720;
+/** Keeps the brand on the dark half of the backdrop when the card is short. */
+const LEAST_BACKDROP_HEIGHT = 620;
 /** Keeps the button under the focused field above the keyboard. */
 const ROOM_UNDER_FIELD = 110;
 
@@ -22,7 +23,8 @@ interface BrandFrameProps {
 const BrandFrame = ({below, children}: BrandFrameProps) => {
   const palette = usePalette();
   const {top, bottom} = useSafeAreaInsets();
-  const {fontScale} = useWindowDimensions();
+  // The backdrop ends with the card, so what is below can be read at any size.
+  const [cardBottom, setCardBottom] = useState(0);
 
   return (
     <KeyboardAwareScrollView
@@ -31,7 +33,7 @@ const BrandFrame = ({below, children}: BrandFrameProps) => {
       keyboardShouldPersistTaps="handled"
       style={{backgroundColor: palette.page}}
       contentContainerStyle={styles.scroll}>
-      <Backdrop height={BACKDROP_HEIGHT * Math.max(1, fontScale)} />
+      <Backdrop height={Math.max(LEAST_BACKDROP_HEIGHT, cardBottom)} />
       <View
         style={[
           styles.content,
@@ -50,7 +52,12 @@ const BrandFrame = ({below, children}: BrandFrameProps) => {
             Every club. Your spot.
           </Text>
         </View>
-        <Card style={styles.card}>{children}</Card>
+        <View
+          onLayout={({nativeEvent: {layout}}) =>
+            setCardBottom(layout.y + layout.height)
+          }>
+          <Card style={styles.card}>{children}</Card>
+        </View>
         {below}
       </View>
     </KeyboardAwareScrollView>

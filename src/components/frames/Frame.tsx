@@ -5,15 +5,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnline} from '../../hooks/data/useOnline';
 import {usePalette} from '../../utils/palette';
 import {radius, space} from '../../utils/spacing';
-import {TextGrowthLimit} from '../basics/textGrowth';
+import {MOST_PINNED_TEXT_GROWTH, TextGrowthLimit} from '../basics/textGrowth';
 import OfflineBanner from '../feedback/OfflineBanner';
 import Backdrop from './Backdrop';
 import Header from './Header';
 
 const BACKDROP_HEIGHT = 560;
 const BANNER_ALLOWANCE = 110;
-/** Header and footer do not scroll: any larger, they would fill a small phone. */
-const MOST_PINNED_TEXT_GROWTH = 1.5;
 
 export interface FrameOptions {
   title: string;

@@ -6,6 +6,7 @@ import {formatInstant} from '../../domain/time';
 import {useHomeClub} from '../../hooks/clubs/useClubs';
 import {usePalette} from '../../utils/palette';
 import {space} from '../../utils/spacing';
+import {useHasHugeText} from '../../utils/useHasHugeText';
 
 const DISC = 72;
 
@@ -14,12 +15,13 @@ const Identity = () => {
   const palette = usePalette();
   const user = useUser();
   const {timeZone} = useHomeClub();
+  const stacked = useHasHugeText();
   const initials = [user.firstName, user.lastName]
     .map(name => [...name][0])
     .join('');
 
   return (
-    <View style={styles.identity}>
+    <View style={[styles.identity, !stacked && styles.row]}>
       <View
         aria-hidden
         style={[
@@ -30,7 +32,7 @@ const Identity = () => {
           {initials.toUpperCase()}
         </Text>
       </View>
-      <View style={styles.words}>
+      <View style={!stacked && styles.words}>
         <Text variant="header" tone="onHero">
           {fullName(user)}
         </Text>
@@ -48,12 +50,8 @@ const Identity = () => {
 export default Identity;
 
 const styles = StyleSheet.create({
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.sm,
-  },
+  identity: {gap: space.md, padding: space.sm},
+  row: {flexDirection: 'row', alignItems: 'center'},
   disc: {
     width: DISC,
     height: DISC,

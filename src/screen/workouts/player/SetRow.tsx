@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     marginRight: -space.md,
   },
-  number: {minWidth: 38},
+  number: {minWidth: 38, paddingRight: space.xs},
   measures: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   summary: {paddingLeft: space.md},
   tick: {alignItems: 'center', borderRadius: radius.pill},
