@@ -97,7 +97,7 @@ test('class reminders that the phone refuses stay off, with a way to Settings', 
   device.reminders.answerNextRequest(false);
 
   await press('Class reminders');
-  await press('Open Settings');
+  await press('Open settings');
 
   expect(await control('Class reminders')).not.toBeChecked();
   expect(device.links.settingsOpened).toBe(true);

@@ -29,7 +29,7 @@ function effortFacts({loadKg, durationSec}: Effort, reps: string | false) {
   return joinFacts(
     reps,
     timeText(durationSec ?? 0),
-    Boolean(loadKg) && `${loadKg} kg`,
+    Boolean(loadKg) && `${loadKg}\u00a0kg`,
   );
 }
 
@@ -40,10 +40,10 @@ export function setSummary(set: Effort): string {
 
 /** "4 × 10 · 82.5 kg". */
 function equalSetsSummary(count: number, set: Effort): string {
-  return `${count} × ${effortFacts(set, String(set.reps ?? ''))}`;
+  return `${count}\u00a0×\u00a0${effortFacts(set, String(set.reps ?? ''))}`;
 }
 
-/** "4 × 10 · 82.5 kg · rest 90 s". The rest wraps as one piece. */
+/** "4 × 10 · 82.5 kg · rest 90 s". Each fact wraps as one piece. */
 export function exerciseSummary(exercise: Exercise): string {
   return joinFacts(
     equalSetsSummary(exercise.sets, exercise),

@@ -4,7 +4,10 @@ import {dateAt} from '../../domain/time';
 import {useClub} from '../../hooks/clubs/useClubs';
 import {longDate} from '../../utils/dateWording';
 
-function changeText(changeKg: number): string {
+function changeText(changeKg: number | null): string {
+  if (changeKg === null) {
+    return 'First';
+  }
   if (changeKg === 0) {
     return 'No change';
   }
@@ -24,9 +27,7 @@ const WeighInRow = ({weighIn, onOpen}: WeighInRowProps) => {
     <Row
       title={`${weightKg} kg`}
       caption={longDate(dateAt(assessedAt, timeZone))}
-      status={
-        changeKg !== null && <Tag label={changeText(changeKg)} tone="primary" />
-      }
+      status={<Tag label={changeText(changeKg)} tone="primary" />}
       onPress={() => onOpen(id)}
     />
   );

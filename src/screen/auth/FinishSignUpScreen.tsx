@@ -7,6 +7,7 @@ import {
   TextButton,
 } from '../../components';
 import {newProfileSchema, type NewProfile} from '../../domain/account/calls';
+import {formatPhone} from '../../domain/phone';
 import {useAuthActions} from '../../hooks/account/useAuthActions';
 import {useSignOut} from '../../hooks/account/useSignOut';
 import {useUnfinishedSignUp} from '../../hooks/account/useUnfinishedSignUp';
@@ -26,7 +27,7 @@ const ProfileForm = ({draft}: ProfileFormProps) => {
   const blank = useBlankProfile();
   const form = useForm({
     schema: newProfileSchema,
-    initialValues: draft ?? blank,
+    initialValues: draft ? {...draft, phone: formatPhone(draft.phone)} : blank,
     onSubmit: finishSignUp,
   });
   const {submitForm} = form;

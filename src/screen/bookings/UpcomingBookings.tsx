@@ -64,7 +64,7 @@ const UpcomingBookings = ({tabs}: UpcomingBookingsProps) => {
         title: 'No upcoming bookings',
         hint: 'Pick a class at any club and it will show up here.',
         action: {
-          label: 'Open the timetable',
+          label: 'Find a class',
           onPress: () => openSection('Timetable'),
         },
       }}

@@ -35,16 +35,16 @@ const NewsInvitation = () => {
       <InlineError error={update.error} />
       <SideBySide>
         <Button
-          label="Notify me"
-          icon="bell-outline"
-          disabled={disabled}
-          onPress={() => answer(true)}
-        />
-        <Button
           label="No thanks"
           look="outlined"
           disabled={disabled}
           onPress={() => answer(false)}
+        />
+        <Button
+          label="Notify me"
+          icon="bell-outline"
+          disabled={disabled}
+          onPress={() => answer(true)}
         />
       </SideBySide>
     </Card>

@@ -43,7 +43,7 @@ const NotificationsCard = () => {
             Settings, then turn reminders on.
           </AlertText>
           <Button
-            label="Open Settings"
+            label="Open settings"
             look="outlined"
             onPress={links.openSettings}
           />

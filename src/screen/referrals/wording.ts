@@ -1,6 +1,7 @@
 import type {Referral} from '../../domain/referrals/referral';
-import {formatInstant} from '../../domain/time';
+import {dateAt} from '../../domain/time';
+import {longDate} from '../../utils/dateWording';
 
 export function signedUpOn({createdAt}: Referral, timeZone: string): string {
-  return `Signed up ${formatInstant(createdAt, timeZone, 'D MMM YYYY')}`;
+  return `Signed up ${longDate(dateAt(createdAt, timeZone))}`;
 }

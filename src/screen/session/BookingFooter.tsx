@@ -18,6 +18,7 @@ const BookingFooter = ({session, booking}: BookingFooterProps) => {
     useBookingActions();
   const disabled = !useOnline() || isBooking || isCancelling;
   const offer = offerFor(session, booking, timeZone, useNow());
+  const isSmallPrint = (offer.book || offer.cancel) && !offer.isGoodNews;
 
   // A lost reply stops mattering once the listener shows that it went through.
   const error =
@@ -28,8 +29,8 @@ const BookingFooter = ({session, booking}: BookingFooterProps) => {
       <InlineError error={error} />
       {offer.note && (
         <Text
-          variant={offer.book || offer.cancel ? 'caption' : 'bodyStrong'}
-          tone="muted"
+          variant={isSmallPrint ? 'caption' : 'bodyStrong'}
+          tone={offer.isGoodNews ? 'success' : 'muted'}
           centered>
           {offer.note}
         </Text>

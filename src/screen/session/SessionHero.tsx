@@ -14,7 +14,7 @@ interface SessionHeroProps {
 const SessionHero = ({session}: SessionHeroProps) => {
   const {name, timeZone} = useClub(session.clubId);
   const spots = spotsLeft(session);
-  const day = formatInstant(session.startsAt, timeZone, 'ddd D MMMM');
+  const day = formatInstant(session.startsAt, timeZone, 'ddd D MMM');
   const zone = foreignZoneName(timeZone, session.startsAt);
   const ring =
     session.state === 'cancelled'

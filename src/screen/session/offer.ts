@@ -7,6 +7,7 @@ import {dayAndClockAt, type Instant} from '../../domain/time';
 /** What the footer says, and the labels of the buttons that it shows. */
 export interface Offer {
   note?: string;
+  isGoodNews?: boolean;
   book?: string;
   cancel?: string;
 }
@@ -45,13 +46,18 @@ export function offerFor(
         book: 'Book',
         cancel: 'Leave waitlist',
         note: 'A spot has opened. The first to book has it.',
+        isGoodNews: true,
       };
     case 'booked':
       return now < session.startsAt
-        ? {cancel: 'Cancel booking', note: 'You have a spot in this class.'}
+        ? {
+            cancel: 'Cancel booking',
+            note: 'You have a spot in this class.',
+            isGoodNews: true,
+          }
         : {note: 'This class has started. Check in at the desk.'};
     case 'attended':
-      return {note: "You're checked in. Enjoy the class."};
+      return {note: "You're checked in. Enjoy the class.", isGoodNews: true};
     case 'noShow':
       return {note: "You weren't checked in. If you came, tell the desk."};
     case 'notOpenYet':

@@ -51,7 +51,7 @@ const FilterSheet = ({clubId, filter, onChange, onClose}: FilterSheetProps) => {
         {group('Coach', 'coaches', coachNames)}
         {choiceCount(filter) > 0 && (
           <Button
-            label="Show all classes"
+            label="Clear filters"
             look="outlined"
             onPress={() => onChange(NO_FILTER)}
           />

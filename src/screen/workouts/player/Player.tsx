@@ -73,7 +73,7 @@ const Player = ({run}: PlayerProps) => {
           progress: setsDone / setsPlanned,
           tone: 'success',
         }}
-        left={{figure: clockAt(run.startedAt, timeZone), caption: 'Started'}}
+        left={{figure: clockAt(run.startedAt, timeZone), caption: 'Start time'}}
         right={{figure: liftedText(done) ?? '–', caption: 'Lifted'}}>
         <Text tone="muted" centered>
           {next ? 'Tick each set as you do it.' : 'All sets done. Well done!'}
