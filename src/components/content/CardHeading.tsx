@@ -10,10 +10,18 @@ interface CardHeadingProps {
 }
 
 const CardHeading = ({title, action}: CardHeadingProps) => {
-  const withAction = useHasHugeText() ? styles.wrapping : styles.oneLine;
+  const wraps = useHasHugeText();
   return (
-    <View style={[styles.heading, action && withAction]}>
-      <Text role="heading" variant="title" style={styles.title}>
+    <View
+      style={[
+        styles.heading,
+        action && styles.withAction,
+        wraps && styles.wrapping,
+      ]}>
+      <Text
+        role="heading"
+        variant="title"
+        style={[styles.title, action && styles.besideAction]}>
         {title}
       </Text>
       {action && <TextButton {...action} />}
@@ -26,15 +34,12 @@ export default CardHeading;
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},
   // The button's touch target reaches into the card's padding.
-  oneLine: {
+  withAction: {
     marginTop: -space.md,
     marginBottom: -space.sm,
     marginRight: -space.sm,
   },
-  wrapping: {
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginRight: -space.sm,
-  },
+  besideAction: {paddingVertical: space.md},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   title: {flexGrow: 1, flexShrink: 1},
 });
