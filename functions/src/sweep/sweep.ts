@@ -26,8 +26,9 @@ export async function sweep(context: Context): Promise<void> {
 
   let page = await due.get();
   while (!page.empty) {
-    // Settling changes no allowance, so these do not contend.
-    await Promise.all(page.docs.map(({id}) => trySettling(context, id)));
+    for (const {id} of page.docs) {
+      await trySettling(context, id);
+    }
     page = await due.startAfter(page.docs.at(-1)).get();
   }
 }
