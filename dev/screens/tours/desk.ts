@@ -116,7 +116,7 @@ export default async function (phone: Phone): Promise<void> {
   await phone.press(/Lena Martin/);
   await phone.see('Barbell Basics');
   await phone.shot('member');
-  await phone.press(/Barbell Basics/);
+  await phone.press(/Barbell Basics.*Waitlist/);
   await phone.press(/^Waiting/);
   await phone.shot('booking-list-waitlist');
   await phone.press(/^Booked/);

@@ -21,6 +21,8 @@ export function useAlternatives(
   );
   return {
     ...sameClass,
-    data: sameClass.data && alternativesAmong(sameClass.data, bookings, now),
+    data:
+      sameClass.data &&
+      alternativesAmong(sameClass.data, session, bookings, now),
   };
 }

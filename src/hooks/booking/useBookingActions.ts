@@ -1,13 +1,22 @@
 import {showSuccess, useConfirm, type Question} from '../../components';
+import {useMembership} from '../../core/account';
 import type {Booking} from '../../domain/booking/booking';
 import {isLateCancellation} from '../../domain/booking/policy';
+import type {Club} from '../../domain/clubs/club';
+import {formatInstant} from '../../domain/time';
 import {useCall} from '../data/useCall';
 
-function cancelQuestion({state, className, startsAt}: Booking): Question {
+function cancelQuestion(
+  {state, className, startsAt}: Booking,
+  club: Club | undefined,
+): Question {
+  const which = club
+    ? `${className} on ${formatInstant(startsAt, club.timeZone, 'dddd [at] HH:mm')}`
+    : className;
   if (state === 'waitlisted') {
     return {
       title: 'Leave the waitlist?',
-      message: `You will lose your place in line for ${className}.`,
+      message: `You will lose your place in line for ${which}.`,
       confirmLabel: 'Yes, leave',
       cancelLabel: 'Stay in line',
     };
@@ -17,7 +26,7 @@ function cancelQuestion({state, className, startsAt}: Booking): Question {
     title: late ? 'Cancel late?' : 'Cancel this booking?',
     message: late
       ? `${className} starts in under 2 hours, so the club will see this as a late cancellation.`
-      : `Your spot in ${className} goes to someone else.`,
+      : `Your spot in ${which} goes to someone else.`,
     confirmLabel: 'Yes, cancel',
     cancelLabel: 'Keep my spot',
   };
@@ -26,6 +35,7 @@ function cancelQuestion({state, className, startsAt}: Booking): Question {
 /** Neither guesses at the result: listeners bring what the server holds. */
 export function useBookingActions() {
   const confirm = useConfirm();
+  const {clubs} = useMembership();
   const booking = useCall('bookSession');
   const cancelling = useCall('cancelBooking');
 
@@ -43,7 +53,8 @@ export function useBookingActions() {
   };
 
   const cancel = async (held: Booking) => {
-    if (await confirm({...cancelQuestion(held), destructive: true})) {
+    const club = clubs.find(({id}) => id === held.clubId);
+    if (await confirm({...cancelQuestion(held, club), destructive: true})) {
       booking.reset();
       cancelling.mutate(
         {sessionId: held.sessionId},
