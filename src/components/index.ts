@@ -71,5 +71,6 @@ export {default as ScrollFrame} from './frames/ScrollFrame';
 
 export {default as ResultCards} from './assessments/ResultCards';
 export {default as ResultFacts} from './assessments/ResultFacts';
+export {default as ContactCard} from './people/ContactCard';
 export {default as PeopleFinder} from './people/PeopleFinder';
 export {default as QrScanner} from './scanner/QrScanner';

@@ -1,9 +1,9 @@
 import {useDevice} from '../../core/dependencies';
+import type {CameraAccess} from '../../hooks/useCameraAccess';
 import Button from '../basics/Button';
 import TextButton from '../basics/TextButton';
 import Card from '../content/Card';
 import EmptyState, {type EmptyStateProps} from '../feedback/EmptyState';
-import type {CameraAccess} from './useCameraAccess';
 
 type Obstacle = Exclude<CameraAccess, 'granted'>;
 

@@ -1,6 +1,6 @@
+import {useCameraAccess} from '../../hooks/useCameraAccess';
 import {useIsInView} from '../../hooks/useIsInView';
 import CameraNotice from './CameraNotice';
-import {useCameraAccess} from './useCameraAccess';
 import Viewfinder from './Viewfinder';
 
 interface QrScannerProps {

@@ -3,6 +3,7 @@ import {
   BookingRow,
   Button,
   ClubSelector,
+  ContactCard,
   IconButton,
   InlineError,
   ListFrame,
@@ -14,7 +15,6 @@ import {useOnline} from '../../hooks/data/useOnline';
 import {useCancelForMember} from '../../hooks/desk/useCancelForMember';
 import {useMemberBookings} from '../../hooks/desk/useDeskBookings';
 import {useNow} from '../../hooks/useNow';
-import ContactCard from './ContactCard';
 
 const MemberScreen = ({route}: StaticScreenProps<{person: Person}>) => {
   const {person} = route.params;

@@ -1,9 +1,8 @@
 import {type StaticScreenProps} from '@react-navigation/native';
-import {Card, FormFrame, SelectField, Text} from '../../components';
+import {Card, ContactCard, FormFrame, SelectField} from '../../components';
 import {ROLES} from '../../domain/account/user';
 import type {Person} from '../../domain/desk/person';
 import {isClubRole} from '../../domain/network/team';
-import {formatPhone} from '../../domain/phone';
 import {useActiveClubs} from '../../hooks/clubs/useClubs';
 import {useRoleForm} from '../../hooks/network/useRoleForm';
 import {clubOption} from '../../utils/clubOption';
@@ -19,13 +18,7 @@ const RoleScreen = ({route}: StaticScreenProps<{person: Person}>) => {
 
   return (
     <FormFrame title="Change role" form={form} submitLabel="Save role">
-      <Card title={person.name}>
-        <Text tone="muted">
-          {person.email}
-          {'\n'}
-          {formatPhone(person.phone)}
-        </Text>
-      </Card>
+      <ContactCard person={person} />
       <Card>
         <SelectField
           name="role"

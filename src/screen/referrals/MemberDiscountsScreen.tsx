@@ -1,7 +1,6 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import {Card, ClubSelector, ListFrame, Text} from '../../components';
+import {ClubSelector, ContactCard, ListFrame} from '../../components';
 import type {Person} from '../../domain/desk/person';
-import {formatPhone} from '../../domain/phone';
 import {inOrderOfUse} from '../../domain/referrals/discount';
 import {dateAt} from '../../domain/time';
 import {useStaffClub} from '../../hooks/clubs/useStaffClub';
@@ -22,11 +21,7 @@ const MemberDiscountsScreen = ({route}: MemberDiscountsScreenProps) => {
       title="Discounts"
       trailing={<ClubSelector {...staffClub} />}
       offlineNote="Reconnect to mark a discount as used."
-      above={
-        <Card title={member.name}>
-          <Text tone="muted">{`${member.email}\n${formatPhone(member.phone)}`}</Text>
-        </Card>
-      }
+      above={<ContactCard person={member} />}
       heading="Their discounts"
       source={{...discounts, data: data && inOrderOfUse(data, today)}}
       empty={{

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text, type IconName} from '../../components';
 import {useMembership} from '../../core/account';
 import type {Person} from '../../domain/desk/person';
 import {formatPhone} from '../../domain/phone';
 import {space} from '../../utils/spacing';
+import Icon, {type IconName} from '../basics/Icon';
+import Text from '../basics/Text';
+import Card from '../content/Card';
 
 interface DetailProps {
   icon: IconName;

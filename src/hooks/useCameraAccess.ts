@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {useDevice} from '../../core/dependencies';
-import type {CameraPermission} from '../../services/device/types';
+import {useDevice} from '../core/dependencies';
+import type {CameraPermission} from '../services/device/types';
 
 /** After `denied` the system will ask once more; after `blocked` it will not. */
 export type CameraAccess = CameraPermission | 'denied' | 'unavailable';
