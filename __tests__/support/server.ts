@@ -1,6 +1,7 @@
 /** The real handlers, in this process, on emulators emptied before each test. */
 import {deleteApp} from 'firebase-admin/app';
 import {connectAdmin} from '../../dev/emulators/admin';
+import {intercept} from '../../dev/emulators/intercept';
 import {createFakePush} from '../../dev/push/fakePush';
 import {createContext} from '../../functions/src/core/context';
 import {emulatorPorts} from './jest/emulatorPorts';
@@ -29,6 +30,7 @@ export function withBrokenPush() {
 
 /** The handlers' context. Its `push` is the fake. */
 export const server = createContext(adminApp);
+intercept(server.db);
 
 export async function store(collection, model) {
   await server.db.collection(collection).doc(model.id).set(model);
