@@ -49,7 +49,7 @@ describe('a member who is still waiting at the start', () => {
   test('is offered an overlapping class as an alternative', async () => {
     const bookings = [await member.bookingOf(yoga)];
 
-    expect(alternativesAmong([spin], bookings, now())).toEqual([spin]);
+    expect(alternativesAmong([spin], spin, bookings, now())).toEqual([spin]);
   });
 
   test('cannot walk in after all once booked elsewhere', async () => {
