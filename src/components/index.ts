@@ -43,6 +43,7 @@ export {
 export {default as EmptyState} from './feedback/EmptyState';
 export {default as InlineError} from './feedback/InlineError';
 export {default as Loaded} from './feedback/Loaded';
+export {default as LoadedRows} from './feedback/LoadedRows';
 export {default as Pending} from './feedback/Pending';
 export {default as Toasts, showPush, showSuccess} from './feedback/Toasts';
 export {useAnnouncement} from './feedback/useAnnouncement';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Card, EmptyState, Loaded, NewsRow, Rows} from '../../components';
+import {Card, EmptyState, LoadedRows, NewsRow} from '../../components';
 import type {NewsItem} from '../../domain/news/newsItem';
 import {useLatestNews} from '../../hooks/news/useNews';
 import {useNow} from '../../hooks/useNow';
@@ -29,19 +29,17 @@ const NewsCard = () => {
         spokenLabel: 'See all news',
         onPress: () => openSection('News'),
       }}>
-      <Loaded source={latest}>
-        {items =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="bullhorn-outline"
-              title="No news yet"
-              hint="What your clubs announce will show here."
-            />
-          ) : (
-            <Rows items={items} renderItem={renderItem} />
-          )
+      <LoadedRows
+        source={latest}
+        empty={
+          <EmptyState
+            icon="bullhorn-outline"
+            title="No news yet"
+            hint="What your clubs announce will show here."
+          />
         }
-      </Loaded>
+        renderItem={renderItem}
+      />
     </Card>
   );
 };

@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {
   Card,
   EmptyState,
-  Loaded,
+  LoadedRows,
   Row,
-  Rows,
   Tag,
   TimeBlock,
 } from '../../components';
@@ -67,19 +66,17 @@ const StartingNextCard = ({club}: StartingNextCardProps) => {
         label: 'All sessions',
         onPress: () => navigation.navigate('Sessions'),
       }}>
-      <Loaded source={next}>
-        {sessions =>
-          sessions.length === 0 ? (
-            <EmptyState
-              icon="calendar-blank-outline"
-              title="No classes coming up"
-              hint="Add a class, then plan its sessions."
-            />
-          ) : (
-            <Rows items={sessions} renderItem={renderSession} />
-          )
+      <LoadedRows
+        source={next}
+        empty={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title="No classes coming up"
+            hint="Add a class, then plan its sessions."
+          />
         }
-      </Loaded>
+        renderItem={renderSession}
+      />
     </Card>
   );
 };

@@ -1,4 +1,4 @@
-import {Card, EmptyState, Loaded, Rows} from '../../../components';
+import {Card, EmptyState, LoadedRows} from '../../../components';
 import type {WorkoutLog} from '../../../domain/workouts/log';
 import type {LoadableList} from '../../../utils/loadable';
 import LogRow from '../history/LogRow';
@@ -9,19 +9,17 @@ interface RecentLogsCardProps {
 
 const RecentLogsCard = ({logs}: RecentLogsCardProps) => (
   <Card title={logs.data?.length === 0 ? undefined : 'Latest sessions'}>
-    <Loaded source={logs}>
-      {items =>
-        items.length === 0 ? (
-          <EmptyState
-            icon="history"
-            title="No sessions logged yet"
-            hint="Finish this workout and it will show up here."
-          />
-        ) : (
-          <Rows items={items} renderItem={log => <LogRow log={log} />} />
-        )
+    <LoadedRows
+      source={logs}
+      empty={
+        <EmptyState
+          icon="history"
+          title="No sessions logged yet"
+          hint="Finish this workout and it will show up here."
+        />
       }
-    </Loaded>
+      renderItem={log => <LogRow log={log} />}
+    />
   </Card>
 );
 
